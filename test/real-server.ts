@@ -1,0 +1,76 @@
+import { execFile } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import {
+  DATABASE_URL,
+  findFreePort,
+  spawnApi,
+  stopProcess,
+  waitUntilHealthy,
+} from '../scripts/api-process';
+import { PYTHON_PATH } from '../scripts/project-paths';
+
+export interface RealServer {
+  /** `http://127.0.0.1:<port>` */
+  url: string;
+  databaseUrl: string;
+  /** Stops the server and drops its database. */
+  stop(): Promise<void>;
+}
+
+interface RealServerOptions {
+  /** Adds the example office and its test logins. */
+  seed?: boolean;
+  env?: Record<string, string>;
+}
+
+const DROP_DATABASE_PROGRAM = `
+import sys, psycopg
+from psycopg.sql import SQL, Identifier
+with psycopg.connect(sys.argv[1], autocommit=True) as connection:
+    connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(Identifier(sys.argv[2])))
+`;
+
+function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(DATABASE_URL);
+  url.pathname = `/${databaseName}`;
+  return url.toString();
+}
+
+async function dropDatabase(databaseName: string): Promise<void> {
+  const programArguments = [getDatabaseUrl('postgres'), databaseName];
+  await promisify(execFile)(PYTHON_PATH, ['-c', DROP_DATABASE_PROGRAM, ...programArguments]);
+}
+
+/** Starts the API on a free port, with a temporary database on the server of `DATABASE_URL`. */
+export async function startRealServer(options: RealServerOptions = {}): Promise<RealServer> {
+  const databaseName = `salpat_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const api = spawnApi({ seed: false, ...options, port, databaseUrl, stdio: 'pipe' });
+
+  let output = '';
+  const appendOutput = (chunk: Buffer): void => {
+    output = (output + chunk.toString()).slice(-4000);
+  };
+  api.stdout?.on('data', appendOutput);
+  api.stderr?.on('data', appendOutput);
+
+  const killApi = (): boolean => api.kill();
+  process.once('exit', killApi);
+
+  async function stop(): Promise<void> {
+    process.off('exit', killApi);
+    await stopProcess(api);
+    await dropDatabase(databaseName);
+  }
+
+  if (!(await waitUntilHealthy(api, url))) {
+    // The start-up output explains more than a failure to drop a database that was never created.
+    await stop().catch(() => undefined);
+    throw new Error(`The API did not start on port ${port}:\n${output}`);
+  }
+  return { url, databaseUrl, stop };
+}
