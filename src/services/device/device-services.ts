@@ -1,0 +1,27 @@
+import { getRandomBytes } from 'expo-crypto';
+
+import type { AppConfig, Services } from '../services';
+import { authBrowser } from './auth-browser';
+import { camera } from './camera';
+import { datePicker } from './date-picker';
+import { files } from './files';
+import { openStore } from './key-value-store';
+import { network } from './network';
+import { secretStore } from './secret-store';
+import { system } from './system';
+
+export function createDeviceServices(config: AppConfig): Services {
+  return {
+    config,
+    clock: { getNow: () => new Date() },
+    getRandomBytes,
+    openStore,
+    secrets: secretStore,
+    network,
+    authBrowser,
+    camera,
+    datePicker,
+    files,
+    system,
+  };
+}
