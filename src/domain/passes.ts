@@ -67,6 +67,11 @@ export function createPassFromBill(bill: Bill): Pass | null {
     holderName: bill.customerName,
     lines: bill.lines
       .filter((line) => line.kind === 'grass')
-      .map(({ nameEn, nameNe, unit, qtyThousandths }) => ({ nameEn, nameNe, unit, qtyThousandths })),
+      .map(({ nameEn, nameNe, unit, qtyThousandths }) => ({
+        nameEn,
+        nameNe,
+        unit,
+        qtyThousandths,
+      })),
   };
 }
