@@ -93,6 +93,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|wasm)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Adapters use `async` without `await` so that a synchronous throw becomes a rejection.
+      '@typescript-eslint/require-await': 'off',
     },
   },
   {

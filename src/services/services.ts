@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 
 import type { Language } from '@/domain/device-settings';
 
+import type { BluetoothTransport } from './bluetooth-transport';
+import type { SunmiTransport } from './sunmi-transport';
+
 export interface AppConfig {
   apiUrl: string;
   googleClientId: string;
@@ -120,4 +123,6 @@ export interface Services {
   datePicker: DatePicker;
   files: Files;
   system: System;
+  bluetooth: BluetoothTransport;
+  sunmi: SunmiTransport;
 }

@@ -2,12 +2,14 @@ import { getRandomBytes } from 'expo-crypto';
 
 import type { AppConfig, Services } from '../services';
 import { authBrowser } from './auth-browser';
+import { createBluetoothTransport } from './bluetooth';
 import { camera } from './camera';
 import { datePicker } from './date-picker';
 import { files } from './files';
 import { openStore } from './key-value-store';
 import { network } from './network';
 import { secretStore } from './secret-store';
+import { createSunmiTransport } from './sunmi';
 import { system } from './system';
 
 export function createDeviceServices(config: AppConfig): Services {
@@ -23,5 +25,7 @@ export function createDeviceServices(config: AppConfig): Services {
     datePicker,
     files,
     system,
+    bluetooth: createBluetoothTransport(),
+    sunmi: createSunmiTransport(),
   };
 }

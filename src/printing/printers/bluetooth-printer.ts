@@ -1,0 +1,150 @@
+import type { PrinterSettings } from '@/domain/device-settings';
+import { PAPER_WIDTH_DOTS } from '@/printing/bitmap';
+import { BAND_ROW_COUNT } from '@/printing/escpos';
+import type { BluetoothTransport } from '@/services/bluetooth-transport';
+import {
+  type Printer,
+  PrinterError,
+  type PrinterFault,
+  type PrinterStatus,
+  type PrintJob,
+} from '@/services/printer';
+
+import { BluetoothConnection } from './bluetooth-connection';
+import { TimeoutError } from './timers';
+
+const MAX_CONNECT_ATTEMPTS = 2;
+const PROBE_TIMEOUT_MS = 250;
+/** Some printers answer only after they have printed what is in their buffer. */
+const CONFIRMATION_TIMEOUT_MS = 2000;
+/** A printer accepts one connection at a time, so holding it longer locks out other phones. */
+const IDLE_CLOSE_DELAY_MS = 20_000;
+/** Closing discards undelivered bytes, so even a deselected printer gets this long. */
+const RELEASE_CLOSE_DELAY_MS = 3000;
+const BYTES_PER_MS: Record<PrinterSettings['imageMode'], number> = { raster: 16, column: 8 };
+
+/** One band at the widest paper. Outside an image, zero bytes are ignored. */
+const RECOVERY_BYTES = new Uint8Array((PAPER_WIDTH_DOTS[80] * BAND_ROW_COUNT) / 8);
+
+export interface BluetoothPrinterOptions {
+  transport: BluetoothTransport;
+  address: string;
+  getImageMode: () => PrinterSettings['imageMode'];
+  createTestJob: () => Promise<PrintJob>;
+}
+
+export class BluetoothPrinter implements Printer {
+  private connection: BluetoothConnection | null = null;
+  private lastOperation: Promise<unknown> = Promise.resolve();
+  private closeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly options: BluetoothPrinterOptions) {}
+
+  printJob(job: PrintJob): Promise<void> {
+    return this.runExclusively(async () => {
+      const connection = await this.getReadyConnection();
+      const bytesPerMs = BYTES_PER_MS[this.options.getImageMode()];
+      let hasSentImage = false;
+      let status: PrinterStatus;
+      try {
+        // The job's own leading `ESC @` completes the recovery.
+        if (connection.needsRecovery) await connection.writePaced(RECOVERY_BYTES, bytesPerMs);
+        hasSentImage = true;
+        await connection.writePaced(job.bytes, bytesPerMs);
+        status = await connection.confirmStatus(CONFIRMATION_TIMEOUT_MS);
+      } catch (error) {
+        this.closeConnection();
+        const linkFault = error instanceof TimeoutError ? 'timeout' : 'printer_off';
+        throw new PrinterError((await this.getAdapterFault()) ?? linkFault, hasSentImage);
+      }
+      connection.needsRecovery = status !== 'ready';
+      if (status !== 'ready') throw new PrinterError(status, true);
+    });
+  }
+
+  getStatus(): Promise<PrinterStatus> {
+    return this.runExclusively(async () => {
+      try {
+        await this.getReadyConnection();
+        return 'ready';
+      } catch (error) {
+        if (error instanceof PrinterError) return error.fault;
+        throw error;
+      }
+    });
+  }
+
+  async printTestPage(): Promise<void> {
+    await this.printJob(await this.options.createTestJob());
+  }
+
+  /** Closes the connection soon after any running job. A later call opens a new one. */
+  release(): void {
+    void this.runExclusively(() => Promise.resolve(), RELEASE_CLOSE_DELAY_MS);
+  }
+
+  /** A status query between the chunks of a job would be printed as image data. */
+  private runExclusively<Result>(
+    operation: () => Promise<Result>,
+    closeDelayMs = IDLE_CLOSE_DELAY_MS,
+  ): Promise<Result> {
+    const result = this.lastOperation.then(async () => {
+      clearTimeout(this.closeTimer);
+      try {
+        return await operation();
+      } finally {
+        if (this.connection) {
+          this.closeTimer = setTimeout(() => this.closeConnection(), closeDelayMs);
+        }
+      }
+    });
+    this.lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Rejects with a `PrinterError` whose `hasSentImage` is false. */
+  private async getReadyConnection(): Promise<BluetoothConnection> {
+    const attemptCount = MAX_CONNECT_ATTEMPTS + (this.connection ? 1 : 0);
+    for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+      const adapterFault = await this.getAdapterFault();
+      if (adapterFault) throw new PrinterError(adapterFault, false);
+
+      const probe = await this.probeConnection();
+      if (!probe) continue;
+      if (probe.status !== 'ready') throw new PrinterError(probe.status, false);
+      return probe.connection;
+    }
+    throw new PrinterError('printer_off', false);
+  }
+
+  /** Resolves with null when the connection cannot be opened or turns out to be dead. */
+  private async probeConnection(): Promise<{
+    connection: BluetoothConnection;
+    status: PrinterStatus;
+  } | null> {
+    try {
+      if (!this.connection) {
+        this.connection = new BluetoothConnection(this.options.transport, this.options.address);
+        await this.connection.open();
+      }
+      const status = await this.connection.probeStatus(PROBE_TIMEOUT_MS);
+      return { connection: this.connection, status };
+    } catch {
+      this.closeConnection();
+      return null;
+    }
+  }
+
+  private async getAdapterFault(): Promise<PrinterFault | null> {
+    const { transport } = this.options;
+    const adapterState = await transport.getAdapterState();
+    if (adapterState === 'unsupported') return 'no_printer';
+    if (!(await transport.hasPermission('connect'))) return 'permission_needed';
+    return adapterState === 'off' ? 'bluetooth_off' : null;
+  }
+
+  private closeConnection(): void {
+    this.connection?.close();
+    this.connection = null;
+  }
+}
