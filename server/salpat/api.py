@@ -1,0 +1,30 @@
+"""The API's routes and their OpenAPI description, free of any configuration."""
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from salpat.core.error_handlers import ErrorResponse, register_error_handlers
+from salpat.health.router import router as health_router
+from salpat.installations.router import router as installations_router
+
+ROUTERS = (
+    health_router,
+    installations_router,
+)
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Salpat API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

@@ -1,0 +1,43 @@
+"""Connects the API to its database and external services."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from anyio import Semaphore
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from salpat.api import create_api
+from salpat.auth.identity import IdTokenVerifier
+from salpat.core.clock import Clock, get_system_time
+from salpat.core.database import create_database_engine
+from salpat.core.dependencies import AppContext
+from salpat.core.mailer import Mailer
+from salpat.core.settings import Settings
+
+GZIP_LEVEL = 5
+
+
+def create_app(
+    settings: Settings,
+    id_token_verifier: IdTokenVerifier,
+    mailer: Mailer,
+    clock: Clock = get_system_time,
+) -> FastAPI:
+    context = AppContext(
+        settings=settings,
+        engine=create_database_engine(settings),
+        clock=clock,
+        session_semaphore=Semaphore(settings.database_pool_size),
+    )
+
+    @asynccontextmanager
+    async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        context.engine.dispose()
+
+    app = create_api(run_lifespan)
+    app.state.context = context
+    app.state.id_token_verifier = id_token_verifier
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    return app

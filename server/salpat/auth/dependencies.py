@@ -1,0 +1,61 @@
+"""The caller of a route. Each alias lists the roles it admits and refuses every other."""
+
+from collections.abc import Awaitable, Callable
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from salpat.auth.access import load_active_staff, require_session_claims
+from salpat.auth.identity import Identity
+from salpat.auth.tokens import SessionClaims, decode_token, renew_session_token
+from salpat.core.dependencies import NowDep, SessionDep, SettingsDep
+from salpat.core.errors import AuthenticationError, ErrorCode, PermissionDeniedError
+from salpat.staff.models import Role, Staff
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_token_claims(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    settings: SettingsDep,
+    now: NowDep,
+) -> Identity | SessionClaims:
+    if credentials is None:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "A bearer token is required.")
+    return decode_token(settings, credentials.credentials, now)
+
+
+TokenClaims = Annotated[Identity | SessionClaims, Depends(get_token_claims)]
+
+
+async def get_account_identity(claims: TokenClaims) -> Identity:
+    if not isinstance(claims, Identity):
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "An account token is required.")
+    return claims
+
+
+def get_current_staff(claims: TokenClaims, session: SessionDep) -> Staff:
+    return load_active_staff(session, require_session_claims(claims).staff_uid)
+
+
+async def get_renewed_token(claims: TokenClaims, settings: SettingsDep, now: NowDep) -> str | None:
+    return renew_session_token(settings, require_session_claims(claims), now)
+
+
+def require_roles(*roles: Role) -> Callable[[Staff], Awaitable[Staff]]:
+    async def check_role(staff: Annotated[Staff, Depends(get_current_staff)]) -> Staff:
+        if staff.role not in roles:
+            raise PermissionDeniedError(
+                ErrorCode.ROLE_NOT_ALLOWED, f"The role {staff.role} may not use this route."
+            )
+        return staff
+
+    return check_role
+
+
+AccountIdentity = Annotated[Identity, Depends(get_account_identity)]
+AnyStaff = Annotated[Staff, Depends(require_roles(Role.ADMIN, Role.CLERK, Role.GUARD))]
+ClerkOrAdmin = Annotated[Staff, Depends(require_roles(Role.ADMIN, Role.CLERK))]
+Admin = Annotated[Staff, Depends(require_roles(Role.ADMIN))]
+RenewedToken = Annotated[str | None, Depends(get_renewed_token)]

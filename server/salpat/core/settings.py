@@ -1,0 +1,31 @@
+"""Configuration, read from environment variables of the same names in upper case."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr = Field(min_length=32)
+    google_client_id: str = Field(min_length=1)
+    upload_directory: Path = Path("var/uploads")
+
+    smtp_host: str = "localhost"
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = "salpat@localhost"
+
+    sign_ins_per_minute: PositiveInt = 30
+    office_creations_per_hour: PositiveInt = 10
+    invitations_per_hour: PositiveInt = 50

@@ -1,0 +1,20 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlmodel import select
+
+from salpat.core.dependencies import SessionDep
+from salpat.core.schema import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class Health(ApiModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+def get_health(session: SessionDep) -> Health:
+    """Answers 200 when the database is reachable, and 503 otherwise."""
+    session.exec(select(1))
+    return Health(status="ok")

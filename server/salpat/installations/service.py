@@ -1,0 +1,88 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from salpat.installations.models import Installation, InstallationSignIn
+from salpat.installations.schemas import InstallationSummary
+from salpat.offices.revisions import lock_office
+from salpat.staff.models import Staff
+
+
+def register_installation(
+    session: Session, staff: Staff, installation_id: UUID, now: datetime
+) -> Installation:
+    """Record that `staff` signed in on the installation, numbering it on its first sign-in."""
+    lock_office(session, staff.office_id)
+    installation = session.get(Installation, (staff.office_id, installation_id)) or Installation(
+        office_id=staff.office_id,
+        id=installation_id,
+        device_number=get_next_device_number(session, staff.office_id),
+        last_staff_uid=staff.uid,
+        created_at=now,
+    )
+    installation.last_staff_uid = staff.uid
+    session.add(installation)
+    session.flush()
+    session.exec(
+        insert(InstallationSignIn)
+        .values(
+            office_id=staff.office_id,
+            installation_id=installation_id,
+            staff_uid=staff.uid,
+            created_at=now,
+        )
+        .on_conflict_do_nothing()
+    )
+    session.commit()
+    return installation
+
+
+def get_next_device_number(session: Session, office_id: UUID) -> int:
+    last_number = session.exec(
+        select(func.max(Installation.device_number)).where(Installation.office_id == office_id)
+    ).one()
+    return (last_number or 0) + 1
+
+
+def list_installations(session: Session, office_id: UUID) -> list[InstallationSummary]:
+    rows = session.exec(
+        select(Installation, Staff.name)
+        .join(Staff, col(Staff.uid) == Installation.last_staff_uid)
+        .where(Installation.office_id == office_id)
+        .order_by(col(Installation.device_number))
+    )
+    return [
+        InstallationSummary(
+            device_short=installation.device_short,
+            last_sync_at=installation.last_sync_at,
+            last_staff_name=staff_name,
+        )
+        for installation, staff_name in rows
+    ]
+
+
+def get_signed_in_staff_uids(session: Session, office_id: UUID, installation_id: UUID) -> set[UUID]:
+    return set(
+        session.exec(
+            select(InstallationSignIn.staff_uid).where(
+                InstallationSignIn.office_id == office_id,
+                InstallationSignIn.installation_id == installation_id,
+            )
+        )
+    )
+
+
+def record_sync(session: Session, staff: Staff, installation_id: UUID, now: datetime) -> None:
+    """Store the last sync time of `staff` and the installation, and commit."""
+    session.exec(update(Staff).where(col(Staff.uid) == staff.uid).values(last_sync_at=now))
+    session.exec(
+        update(Installation)
+        .where(
+            col(Installation.office_id) == staff.office_id, col(Installation.id) == installation_id
+        )
+        .values(last_sync_at=now, last_staff_uid=staff.uid)
+    )
+    session.commit()
