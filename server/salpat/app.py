@@ -9,13 +9,17 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from salpat.api import create_api
 from salpat.auth.identity import IdTokenVerifier
+from salpat.core.body_limit import BodyLimitMiddleware
 from salpat.core.clock import Clock, get_system_time
 from salpat.core.database import create_database_engine
 from salpat.core.dependencies import AppContext
 from salpat.core.mailer import Mailer
 from salpat.core.settings import Settings
+from salpat.jobs import create_scheduler
 
 GZIP_LEVEL = 5
+MAX_BODY_BYTES = 64 * 1024
+MAX_BODY_BYTES_BY_PATH = {"/office/logo": 6 * 1024**2, "/sync/push": 16 * 1024**2}
 
 
 def create_app(
@@ -33,11 +37,15 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(context, mailer)
+        scheduler.start()
         yield
+        scheduler.shutdown()
         context.engine.dispose()
 
     app = create_api(run_lifespan)
     app.state.context = context
     app.state.id_token_verifier = id_token_verifier
+    app.add_middleware(BodyLimitMiddleware, MAX_BODY_BYTES, MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     return app

@@ -27,6 +27,7 @@ def settings(tmp_path_factory: pytest.TempPathFactory) -> Iterator[Settings]:
             session_secret=SecretStr("test-session-secret-of-32-characters"),
             google_client_id="test-client.apps.googleusercontent.com",
             upload_directory=tmp_path_factory.mktemp("uploads"),
+            mail_interval_seconds=3600,
             sign_ins_per_minute=100_000,
             office_creations_per_hour=100_000,
         )

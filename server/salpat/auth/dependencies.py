@@ -39,6 +39,16 @@ def get_current_staff(claims: TokenClaims, session: SessionDep) -> Staff:
     return load_active_staff(session, require_session_claims(claims).staff_uid)
 
 
+def get_caller_identity(claims: TokenClaims, session: SessionDep) -> Identity:
+    """Return the Google account behind either kind of token."""
+    if isinstance(claims, Identity):
+        return claims
+    staff = load_active_staff(session, claims.staff_uid)
+    if staff.google_subject is None:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, "The staff member has not signed in.")
+    return Identity(subject=staff.google_subject, email=staff.email, name=staff.name)
+
+
 async def get_renewed_token(claims: TokenClaims, settings: SettingsDep, now: NowDep) -> str | None:
     return renew_session_token(settings, require_session_claims(claims), now)
 
@@ -55,6 +65,7 @@ def require_roles(*roles: Role) -> Callable[[Staff], Awaitable[Staff]]:
 
 
 AccountIdentity = Annotated[Identity, Depends(get_account_identity)]
+CallerIdentity = Annotated[Identity, Depends(get_caller_identity)]
 AnyStaff = Annotated[Staff, Depends(require_roles(Role.ADMIN, Role.CLERK, Role.GUARD))]
 ClerkOrAdmin = Annotated[Staff, Depends(require_roles(Role.ADMIN, Role.CLERK))]
 Admin = Annotated[Staff, Depends(require_roles(Role.ADMIN))]

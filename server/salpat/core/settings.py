@@ -18,6 +18,8 @@ class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     google_client_id: str = Field(min_length=1)
     upload_directory: Path = Path("var/uploads")
+    listen_host: str = "127.0.0.1"
+    listen_port: PositiveInt = 8000
 
     smtp_host: str = "localhost"
     smtp_port: PositiveInt = 587
@@ -25,7 +27,8 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     mail_from: str = "salpat@localhost"
+    mail_interval_seconds: PositiveInt = 10
 
-    sign_ins_per_minute: PositiveInt = 30
-    office_creations_per_hour: PositiveInt = 10
+    sign_ins_per_minute: PositiveInt = 60
+    office_creations_per_hour: PositiveInt = 20
     invitations_per_hour: PositiveInt = 50

@@ -26,6 +26,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("code"),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_table(
+        "used_nonces",
+        sa.Column("nonce", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("nonce"),
+    )
+    op.create_table(
         "staff",
         sa.Column("uid", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
@@ -70,6 +83,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("office_id", "device_number"),
     )
     op.create_table(
+        "queued_invitations",
+        sa.Column("staff_uid", sa.Uuid(), nullable=False),
+        sa.Column("inviter_uid", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_uid"],
+            ["staff.uid"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_uid"],
+            ["staff.uid"],
+        ),
+        sa.PrimaryKeyConstraint("staff_uid"),
+    )
+    op.create_table(
         "installation_sign_ins",
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("installation_id", sa.Uuid(), nullable=False),
@@ -89,7 +118,10 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("installation_sign_ins")
+    op.drop_table("queued_invitations")
     op.drop_table("installations")
     op.drop_index(op.f("ix_staff_email"), table_name="staff")
     op.drop_table("staff")
+    op.drop_table("used_nonces")
+    op.drop_table("rate_limit_counters")
     op.drop_table("offices")
