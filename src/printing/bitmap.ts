@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 import type { PaperWidthMm } from '@/domain/device-settings';
 
 /** A 1-bit image in rows of `width / 8` bytes. The most significant bit is the leftmost dot; 1 is black. */
@@ -26,4 +28,10 @@ export function isDotBlack({ width, data }: Bitmap, x: number, y: number): boole
 export function setDotBlack({ width, data }: Bitmap, x: number, y: number): void {
   const index = (y * width + x) >> 3;
   data[index] = (data[index] ?? 0) | (0x80 >> (x & 7));
+}
+
+/** Joins bitmaps of the given `width` from top to bottom. */
+export function stackBitmaps(width: number, bitmaps: Bitmap[]): Bitmap {
+  const height = bitmaps.reduce((sum, bitmap) => sum + bitmap.height, 0);
+  return { width, height, data: concatBytes(...bitmaps.map((bitmap) => bitmap.data)) };
 }

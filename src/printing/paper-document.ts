@@ -48,3 +48,8 @@ export const QR_QUIET_ZONE_MODULES = 4;
 export function createOptionalRow(label: string, value: string | null): RowBlock[] {
   return value ? [{ type: 'row', left: label, right: value }] : [];
 }
+
+export function createPngDataUri(png: Uint8Array): string {
+  const binaryText = Array.from(png, (byte) => String.fromCharCode(byte)).join('');
+  return `data:image/png;base64,${btoa(binaryText)}`;
+}

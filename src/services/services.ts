@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Language } from '@/domain/device-settings';
 
 import type { BluetoothTransport } from './bluetooth-transport';
+import type { RasterizerResources } from './rasterizer-resources';
 import type { SunmiTransport } from './sunmi-transport';
 
 export interface AppConfig {
@@ -125,4 +126,5 @@ export interface Services {
   system: System;
   bluetooth: BluetoothTransport;
   sunmi: SunmiTransport;
+  loadRasterizerResources(): Promise<RasterizerResources>;
 }

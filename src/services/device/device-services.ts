@@ -8,6 +8,7 @@ import { datePicker } from './date-picker';
 import { files } from './files';
 import { openStore } from './key-value-store';
 import { network } from './network';
+import { loadRasterizerResources } from './rasterizer-resources';
 import { secretStore } from './secret-store';
 import { createSunmiTransport } from './sunmi';
 import { system } from './system';
@@ -27,5 +28,6 @@ export function createDeviceServices(config: AppConfig): Services {
     system,
     bluetooth: createBluetoothTransport(),
     sunmi: createSunmiTransport(),
+    loadRasterizerResources,
   };
 }
