@@ -147,6 +147,7 @@ export class SimulatedPrinter {
     if (this.scheduledFault && job.bytes.length >= this.scheduledFault.byteCount) {
       const { switches } = this.scheduledFault;
       this.scheduledFault = null;
+      if (switches.isPoweredOn === false) this.markTruncated();
       this.store.setState(switches);
     }
   }

@@ -1,3 +1,5 @@
+import { PAPER_WIDTH_DOTS } from '@/printing/bitmap';
+import { BAND_ROW_COUNT } from '@/printing/escpos';
 import type { BluetoothTransport } from '@/services/bluetooth-transport';
 import type { PrinterStatus } from '@/services/printer';
 
@@ -8,11 +10,13 @@ const CONNECT_TIMEOUT_MS = 8000;
 const IO_TIMEOUT_MS = 5000;
 const REPLY_POLL_INTERVAL_MS = 10;
 const CHUNK_INTERVAL_MS = 32;
+/** One band at the widest paper. Outside an image, zero bytes are ignored. */
+const RECOVERY_BYTES = new Uint8Array((PAPER_WIDTH_DOTS[80] * BAND_ROW_COUNT) / 8);
 
 /** One ESC/POS connection. A method that rejects leaves it unusable: close it and open another. */
 export class BluetoothConnection {
   /** Starts true: an earlier connection, even of an earlier app run, may have ended mid-image. */
-  needsRecovery = true;
+  private needsRecovery = true;
   /** The queries that the printer answered the last time they were sent. */
   private answeredQueries: readonly StatusQuery[] = [];
 
@@ -37,6 +41,15 @@ export class BluetoothConnection {
     }
   }
 
+  /**
+   * Completes a half-received band, which would otherwise consume the next commands as image data.
+   * The `ESC @` that starts every job then resets the printer.
+   */
+  async recoverIfNeeded(bytesPerMs: number): Promise<void> {
+    if (this.needsRecovery) await this.writePaced(RECOVERY_BYTES, bytesPerMs);
+    this.needsRecovery = false;
+  }
+
   /** Rejects when the link is dead. A printer that has never answered counts as ready. */
   async probeStatus(replyTimeoutMs: number): Promise<PrinterStatus> {
     const wasAnswering = this.answeredQueries.length > 0;
@@ -50,8 +63,10 @@ export class BluetoothConnection {
   }
 
   /** Repeats only the queries that the printer answers, so a silent printer costs no time. */
-  confirmStatus(replyTimeoutMs: number): Promise<PrinterStatus> {
-    return this.queryStatus(this.answeredQueries, replyTimeoutMs);
+  async confirmStatus(replyTimeoutMs: number): Promise<PrinterStatus> {
+    const status = await this.queryStatus(this.answeredQueries, replyTimeoutMs);
+    this.needsRecovery = status !== 'ready';
+    return status;
   }
 
   private async queryStatus(

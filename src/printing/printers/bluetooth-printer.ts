@@ -1,6 +1,4 @@
 import type { PrinterSettings } from '@/domain/device-settings';
-import { PAPER_WIDTH_DOTS } from '@/printing/bitmap';
-import { BAND_ROW_COUNT } from '@/printing/escpos';
 import type { BluetoothTransport } from '@/services/bluetooth-transport';
 import {
   type Printer,
@@ -23,9 +21,6 @@ const IDLE_CLOSE_DELAY_MS = 20_000;
 const RELEASE_CLOSE_DELAY_MS = 3000;
 const BYTES_PER_MS: Record<PrinterSettings['imageMode'], number> = { raster: 16, column: 8 };
 
-/** One band at the widest paper. Outside an image, zero bytes are ignored. */
-const RECOVERY_BYTES = new Uint8Array((PAPER_WIDTH_DOTS[80] * BAND_ROW_COUNT) / 8);
-
 export interface BluetoothPrinterOptions {
   transport: BluetoothTransport;
   address: string;
@@ -43,21 +38,15 @@ export class BluetoothPrinter implements Printer {
   printJob(job: PrintJob): Promise<void> {
     return this.runExclusively(async () => {
       const connection = await this.getReadyConnection();
-      const bytesPerMs = BYTES_PER_MS[this.options.getImageMode()];
-      let hasSentImage = false;
       let status: PrinterStatus;
       try {
-        // The job's own leading `ESC @` completes the recovery.
-        if (connection.needsRecovery) await connection.writePaced(RECOVERY_BYTES, bytesPerMs);
-        hasSentImage = true;
-        await connection.writePaced(job.bytes, bytesPerMs);
+        await connection.writePaced(job.bytes, this.getBytesPerMs());
         status = await connection.confirmStatus(CONFIRMATION_TIMEOUT_MS);
       } catch (error) {
         this.closeConnection();
         const linkFault = error instanceof TimeoutError ? 'timeout' : 'printer_off';
-        throw new PrinterError((await this.getAdapterFault()) ?? linkFault, hasSentImage);
+        throw new PrinterError((await this.getAdapterFault()) ?? linkFault, true);
       }
-      connection.needsRecovery = status !== 'ready';
       if (status !== 'ready') throw new PrinterError(status, true);
     });
   }
@@ -127,6 +116,7 @@ export class BluetoothPrinter implements Printer {
         this.connection = new BluetoothConnection(this.options.transport, this.options.address);
         await this.connection.open();
       }
+      await this.connection.recoverIfNeeded(this.getBytesPerMs());
       const status = await this.connection.probeStatus(PROBE_TIMEOUT_MS);
       return { connection: this.connection, status };
     } catch {
@@ -141,6 +131,10 @@ export class BluetoothPrinter implements Printer {
     if (adapterState === 'unsupported') return 'no_printer';
     if (!(await transport.hasPermission('connect'))) return 'permission_needed';
     return adapterState === 'off' ? 'bluetooth_off' : null;
+  }
+
+  private getBytesPerMs(): number {
+    return BYTES_PER_MS[this.options.getImageMode()];
   }
 
   private closeConnection(): void {
