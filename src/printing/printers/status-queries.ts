@@ -18,7 +18,7 @@ const PAPER_END_SENSOR_BITS = 0b0110_0000;
 export const STATUS_QUERIES: readonly StatusQuery[] = [
   {
     command: Uint8Array.of(0x10, 0x04, 2),
-    parseReply(reply) {
+    parseReply(reply: number): PrinterStatus {
       if (reply & COVER_OPEN_BIT) return 'cover_open';
       return reply & STOPPED_BY_PAPER_END_BIT ? 'out_of_paper' : 'ready';
     },
