@@ -16,6 +16,7 @@ from salpat.core.dependencies import AppContext
 from salpat.core.mailer import Mailer
 from salpat.core.settings import Settings
 from salpat.jobs import create_scheduler
+from salpat.sync.listener import RevisionListener
 
 GZIP_LEVEL = 5
 MAX_BODY_BYTES = 64 * 1024
@@ -34,18 +35,21 @@ def create_app(
         clock=clock,
         session_semaphore=Semaphore(settings.database_pool_size),
     )
+    revision_listener = RevisionListener(settings.database_url)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(context, mailer)
         scheduler.start()
-        yield
+        async with revision_listener.run_in_background():
+            yield
         scheduler.shutdown()
         context.engine.dispose()
 
     app = create_api(run_lifespan)
     app.state.context = context
     app.state.id_token_verifier = id_token_verifier
+    app.state.revision_listener = revision_listener
     app.add_middleware(BodyLimitMiddleware, MAX_BODY_BYTES, MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     return app

@@ -1,0 +1,89 @@
+"""Decides, without I/O, whether each record of a push is stored, rejected or deferred."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from salpat.bills.schemas import Bill, BillVoid, PrintProgress
+from salpat.bills.service import merge_print_progress
+from salpat.bills.totals import calculate_bill_total
+from salpat.edits.schemas import CustomerEdit, EditBase
+from salpat.records.models import Document, RecordType
+from salpat.records.schemas import EntityKey, Record
+from salpat.scans.schemas import Scan
+from salpat.staff.models import Role, Staff
+from salpat.sync.schemas import PushReason
+
+CLERK_RECORD_TYPES = {RecordType.SALE, RecordType.TICKET, RecordType.SCAN, RecordType.CLOSING}
+NON_CONTENT_KEYS = {"printState", "copyCount", "acceptedRevision"}
+
+
+@dataclass
+class Admission:
+    """The office's state as a batch sees it, updated as each record is admitted."""
+
+    uploader: Staff
+    signed_in_uids: set[UUID]
+    known_entity_keys: set[EntityKey]
+    # Ids that the batch refers to and that exist only in other offices.
+    foreign_ids: set[UUID]
+    # The stored and newly admitted documents with the batch's ids.
+    documents: dict[UUID, Document]
+    new_records: dict[UUID, Record] = field(default_factory=dict)
+    reprinted_ids: set[UUID] = field(default_factory=set)
+
+    def admit_record(self, record: Record) -> PushReason | None:
+        """Return why `record` is refused, or None when it is accepted."""
+        if record.office_id != self.uploader.office_id:
+            return PushReason.OTHER_OFFICE
+        if not may_upload(self.uploader.role, record):
+            return PushReason.UPLOADER_ROLE
+        if record.id in self.documents:
+            return self.admit_repeat(record)
+        if reason := self.check_new_record(record):
+            return reason
+        self.documents[record.id] = record.model_dump(mode="json")
+        self.new_records[record.id] = record
+        if isinstance(record, EditBase):
+            self.known_entity_keys.add(record.entity_key)
+        return None
+
+    def admit_repeat(self, record: Record) -> PushReason | None:
+        document = self.documents[record.id]
+        if select_content(document) != select_content(record.model_dump(mode="json")):
+            return PushReason.ID_REUSED
+        if isinstance(record, PrintProgress):
+            stored_progress = PrintProgress.model_validate(document)
+            progress = merge_print_progress(stored_progress, record)
+            if progress != stored_progress:
+                self.documents[record.id] = document | progress.model_dump(mode="json")
+                if record.id not in self.new_records:
+                    self.reprinted_ids.add(record.id)
+        return None
+
+    def check_new_record(self, record: Record) -> PushReason | None:
+        missing_keys = set(record.get_entity_keys()) - self.known_entity_keys
+        if isinstance(record, Bill) and record.total != calculate_bill_total(record):
+            return PushReason.TOTAL_MISMATCH
+        if any(key.id in self.foreign_ids for key in missing_keys):
+            return PushReason.OTHER_OFFICE
+        if isinstance(record, BillVoid) and record.bill_id in self.foreign_ids:
+            return PushReason.OTHER_OFFICE
+        if record.get_author_uid() not in self.signed_in_uids:
+            return PushReason.AUTHOR_NOT_SIGNED_IN
+        if missing_keys and not (isinstance(record, EditBase) and record.has_all_fields):
+            return PushReason.DEPENDENCY_MISSING
+        return None
+
+
+def may_upload(role: Role, record: Record) -> bool:
+    match role:
+        case Role.ADMIN:
+            return True
+        case Role.CLERK:
+            return record.record_type in CLERK_RECORD_TYPES or isinstance(record, CustomerEdit)
+        case Role.GUARD:
+            return isinstance(record, Scan)
+
+
+def select_content(document: Document) -> Document:
+    return {key: value for key, value in document.items() if key not in NON_CONTENT_KEYS}

@@ -1,0 +1,77 @@
+"""Writes what a push admitted, with one statement per table."""
+
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session
+
+from salpat.bills.passes import create_pass
+from salpat.bills.schemas import Bill, BillVoid
+from salpat.bills.service import insert_bills, insert_voids
+from salpat.edits.schemas import EditBase
+from salpat.edits.service import EntitiesByKey, apply_edit, insert_edits
+from salpat.offices.revisions import allocate_revisions
+from salpat.records.bulk import RowValues, insert_rows
+from salpat.records.models import Document, StoredRecord
+from salpat.records.schemas import Record
+from salpat.scans.schemas import Scan
+from salpat.scans.service import insert_scans
+from salpat.sync.admission import Admission
+
+
+def store_new_records(
+    session: Session,
+    admission: Admission,
+    entities: EntitiesByKey,
+    installation_id: UUID,
+    now: datetime,
+) -> None:
+    """Give each new record a revision. An edit shares its revision with the row it changes."""
+    records = list(admission.new_records.values())
+    revisions = allocate_revisions(session, admission.uploader.office_id, len(records))
+    records_by_revision = dict(zip(revisions, records, strict=True))
+    upload_values = {
+        "uploader_uid": admission.uploader.uid,
+        "installation_id": installation_id,
+        "received_at": now,
+    }
+    log_rows = []
+    for revision, record in records_by_revision.items():
+        document = admission.documents[record.id]
+        document["acceptedRevision"] = revision
+        log_rows.append(create_log_row(record, document, revision) | upload_values)
+
+    edits = {key: row for key, row in records_by_revision.items() if isinstance(row, EditBase)}
+    for revision, edit in edits.items():
+        apply_edit(session, entities, edit, revision)
+
+    insert_rows(session, StoredRecord, log_rows)
+    insert_edits(session, edits)
+    insert_bills(session, [record for record in records if isinstance(record, Bill)])
+    insert_voids(session, [record for record in records if isinstance(record, BillVoid)])
+    insert_scans(session, [record for record in records if isinstance(record, Scan)])
+
+
+def create_log_row(record: Record, document: Document, revision: int) -> RowValues:
+    guard_pass = create_pass(record) if isinstance(record, Bill) else None
+    return {
+        "id": record.id,
+        "office_id": record.office_id,
+        "type": record.record_type,
+        "revision": revision,
+        "retention_date": record.get_retention_date(),
+        "author_uid": record.get_author_uid(),
+        "document": document,
+        "pass_document": guard_pass.model_dump(mode="json") if guard_pass else None,
+    }
+
+
+def store_reprints(
+    session: Session, admission: Admission, stored_records: Collection[StoredRecord]
+) -> None:
+    reprints = [record for record in stored_records if record.id in admission.reprinted_ids]
+    revisions = allocate_revisions(session, admission.uploader.office_id, len(reprints))
+    for record, revision in zip(reprints, revisions, strict=True):
+        record.document = admission.documents[record.id]
+        record.revision = revision
