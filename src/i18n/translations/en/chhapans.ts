@@ -1,0 +1,1 @@
+export const chhapans = {} as const;

@@ -1,0 +1,1 @@
+export const memberImport = {} as const;

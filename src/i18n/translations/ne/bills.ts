@@ -1,0 +1,4 @@
+import type { bills as english } from '../en/bills';
+import type { Translation } from '../translation';
+
+export const bills: Translation<typeof english> = {};
