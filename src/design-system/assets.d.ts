@@ -1,0 +1,4 @@
+declare module '*.ttf' {
+  const assetModule: number;
+  export default assetModule;
+}
