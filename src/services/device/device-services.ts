@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 
 import type { AppConfig, Services } from '../services';
 import { authBrowser } from './auth-browser';
@@ -17,7 +17,7 @@ export function createDeviceServices(config: AppConfig): Services {
   return {
     config,
     clock: { getNow: () => new Date() },
-    getRandomBytes,
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     openStore,
     secrets: secretStore,
     network,
