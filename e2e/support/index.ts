@@ -1,0 +1,9 @@
+export { expect } from '@playwright/test';
+
+export { EXAMPLE_LOGINS } from '@dev/sign-in/test-logins';
+
+export { ApiUser } from './api-user';
+export { type OpenPhone, SMALL_PHONE_VIEWPORT, test } from './fixtures';
+export { createOffice, createUniqueEmail, createUniqueOfficeCode, type TestOffice } from './office';
+export type { Phone } from './phone';
+export { defineScenario, type ScenarioContext } from './scenario';
