@@ -2,7 +2,7 @@ export type ColorScheme = 'light' | 'dark';
 
 /** Colours that are equal in both schemes: verdicts, paper, and content over the header or camera. */
 const FIXED_COLORS = {
-  valid: '#136B39',
+  valid: '#15703C',
   onValid: '#FFFFFF',
   used: '#F6B23A',
   onUsed: '#2E1A00',
