@@ -34,7 +34,7 @@ function hasNearbyDevicePermissions(): boolean {
 function getRuntimePermissions(purpose: BluetoothPurpose): Permission[] {
   const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
     PermissionsAndroid.PERMISSIONS;
-  // One dialog grants both, and connecting has to cancel discovery, which needs BLUETOOTH_SCAN.
+  // One dialog grants both, and pairing has to cancel discovery, which needs BLUETOOTH_SCAN.
   if (hasNearbyDevicePermissions()) return [BLUETOOTH_CONNECT, BLUETOOTH_SCAN];
   return purpose === 'scan' ? [ACCESS_FINE_LOCATION] : [];
 }
