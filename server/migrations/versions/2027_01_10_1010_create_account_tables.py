@@ -84,6 +84,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "queued_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("staff_uid", sa.Uuid(), nullable=False),
         sa.Column("inviter_uid", sa.Uuid(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -96,7 +97,7 @@ def upgrade() -> None:
             ["staff_uid"],
             ["staff.uid"],
         ),
-        sa.PrimaryKeyConstraint("staff_uid"),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "installation_sign_ins",

@@ -26,7 +26,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    mail_from: str = "salpat@localhost"
+    mail_from: str = Field(default="salpat@localhost", pattern=r"^[^@\r\n]+@[^@\s]+$")
     mail_interval_seconds: PositiveInt = 10
 
     sign_ins_per_minute: PositiveInt = 60

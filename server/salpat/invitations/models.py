@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import Field, SQLModel
 
@@ -9,7 +9,8 @@ class QueuedInvitation(SQLModel, table=True):
 
     __tablename__ = "queued_invitations"
 
-    staff_uid: UUID = Field(foreign_key="staff.uid", primary_key=True)
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    staff_uid: UUID = Field(foreign_key="staff.uid")
     inviter_uid: UUID = Field(foreign_key="staff.uid")
     attempt_count: int = 0
     next_attempt_at: datetime

@@ -3,7 +3,6 @@
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from salpat.core.mailer import Mailer
@@ -20,12 +19,11 @@ MAX_ATTEMPT_COUNT = 12
 
 
 def queue_invitation(session: Session, staff: Staff, inviter: Staff, now: datetime) -> None:
-    values = {"inviter_uid": inviter.uid, "attempt_count": 0, "next_attempt_at": now}
-    session.exec(
-        insert(QueuedInvitation)
-        .values(staff_uid=staff.uid, **values)
-        .on_conflict_do_update(index_elements=["staff_uid"], set_=values)
-    )
+    """Queue a mail in place of any waiting one, without waiting for one that is being sent."""
+    waiting = select(QueuedInvitation).where(QueuedInvitation.staff_uid == staff.uid)
+    for invitation in session.exec(waiting.with_for_update(skip_locked=True)).all():
+        session.delete(invitation)
+    session.add(QueuedInvitation(staff_uid=staff.uid, inviter_uid=inviter.uid, next_attempt_at=now))
 
 
 def send_due_invitations(session: Session, mailer: Mailer, sender: str, now: datetime) -> None:

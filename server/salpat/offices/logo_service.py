@@ -28,7 +28,7 @@ async def read_logo(session: Session, settings: Settings, office_id: UUID) -> by
         path = get_logo_path(settings, office_id, office.logo_version)
         with suppress(FileNotFoundError):
             async with aiofiles.open(path, "rb") as file:
-                return await file.read()
+                return bytes(await file.read())
     raise NotFoundError("The office has no logo.")
 
 

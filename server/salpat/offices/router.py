@@ -10,10 +10,6 @@ from salpat.offices.schemas import OfficeCreate, OfficeRow
 router = APIRouter(tags=["offices"])
 
 
-class PngResponse(Response):
-    media_type = "image/png"
-
-
 @router.post("/offices")
 def create_office(
     body: OfficeCreate,
@@ -40,7 +36,9 @@ def delete_logo(admin: Admin, session: SessionDep, settings: SettingsDep) -> Off
     return OfficeRow.model_validate(office)
 
 
-@router.get("/office/logo", response_class=PngResponse)
-async def get_logo(staff: AnyStaff, session: SessionDep, settings: SettingsDep) -> PngResponse:
+@router.get(
+    "/office/logo", response_class=Response, responses={200: {"content": {"image/png": {}}}}
+)
+async def get_logo(staff: AnyStaff, session: SessionDep, settings: SettingsDep) -> Response:
     content = await logo_service.read_logo(session, settings, staff.office_id)
-    return PngResponse(content, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="image/png", headers={"Cache-Control": "no-store"})

@@ -1,0 +1,111 @@
+import logging
+import os
+import subprocess
+import sys
+from pathlib import Path
+
+import httpx2
+import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import DataError
+from sqlmodel import Session
+
+from dev.databases import SERVER_DIRECTORY
+from salpat.core.log_config import RedactingFormatter
+from salpat.core.settings import Settings
+from salpat.main import load_settings
+from tests.account_requests import get_error
+from tests.processes import find_free_port, run_server_process
+
+
+@pytest.fixture
+def production_environment(settings: Settings) -> dict[str, str]:
+    return {
+        "DATABASE_URL": settings.database_url,
+        "SESSION_SECRET": settings.session_secret.get_secret_value(),
+        "GOOGLE_CLIENT_ID": settings.google_client_id,
+    }
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", ""),
+        ("GOOGLE_CLIENT_ID", ""),
+        ("SESSION_SECRET", ""),
+        ("SESSION_SECRET", "x"),
+    ],
+)
+def test_production_refuses_a_missing_or_weak_setting(
+    monkeypatch: pytest.MonkeyPatch, production_environment: dict[str, str], name: str, value: str
+) -> None:
+    for variable in {**production_environment, name: value}.items():
+        monkeypatch.setenv(*variable)
+
+    with pytest.raises(SystemExit, match=name):
+        load_settings()
+
+
+def test_production_logs_requests_without_their_query_or_token(
+    production_environment: dict[str, str], tmp_path: Path
+) -> None:
+    port, log_path = find_free_port(), tmp_path / "server.log"
+    environment = {**os.environ, **production_environment, "LISTEN_PORT": str(port)}
+
+    with (
+        log_path.open("w") as log,
+        run_server_process([sys.executable, "-m", "salpat.main"], port, environment, log),
+    ):
+        response = httpx2.get(
+            f"http://127.0.0.1:{port}/me?id_token=private",
+            headers={"Authorization": "Bearer private"},
+            trust_env=False,
+        )
+
+    assert get_error(response) == (401, "invalid_token")
+    assert "GET /me" in log_path.read_text()
+    assert "private" not in log_path.read_text()
+
+
+def test_a_logged_sql_error_omits_the_data(session: Session) -> None:
+    parameters = {"name": "Sita Tharu"}
+    with pytest.raises(DataError, match="Sita") as raised:
+        session.connection().execute(text("SELECT CAST(:name AS integer)"), parameters)
+    record = logging.makeLogRecord({"exc_info": (raised.type, raised.value, raised.tb)})
+
+    output = RedactingFormatter().format(record)
+
+    assert "InvalidTextRepresentation" in output
+    assert "Sita" not in output
+
+
+def test_the_development_api_allows_only_loopback_origins(settings: Settings) -> None:
+    port = find_free_port()
+    command = [sys.executable, "-m", "dev", "--port", str(port), "--no-seed"]
+    origins = ["http://localhost:8081", "http://localhost.example.org"]
+
+    with run_server_process(command, port, {**os.environ, "DATABASE_URL": settings.database_url}):
+        responses = [
+            httpx2.get(
+                f"http://127.0.0.1:{port}/health", headers={"Origin": origin}, trust_env=False
+            )
+            for origin in origins
+        ]
+
+    allowed = [response.headers.get("Access-Control-Allow-Origin") for response in responses]
+    assert allowed == [origins[0], None]
+
+
+def test_the_development_api_explains_a_missing_database_server_in_one_line(tmp_path: Path) -> None:
+    environment = {**os.environ, "DATABASE_URL": f"postgresql:///salpat?host={tmp_path}"}
+
+    result = subprocess.run(
+        [sys.executable, "-m", "dev"],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+    )
+
+    assert (result.returncode, len(result.stderr.splitlines())) == (1, 1)
+    assert "start PostgreSQL" in result.stderr
