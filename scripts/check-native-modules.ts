@@ -8,7 +8,7 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { z } from 'zod';
 
-import { EXPO_CLI_PATH, ROOT_DIRECTORY } from './project-paths';
+import { EXPO_CLI_PATH, EXPO_ENV, ROOT_DIRECTORY } from './project-paths';
 
 const MODULE_CLASSES = {
   'bluetooth-printer': 'np.salpat.bluetoothprinter.BluetoothPrinterModule',
@@ -50,7 +50,7 @@ const expoConfigSchema = z.object({
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
 function runCommand(command: string, args: string[], directory: string): string {
-  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1' };
+  const env = { ...EXPO_ENV, CI: '1' };
   return execFileSync(command, args, { cwd: directory, env, encoding: 'utf8' });
 }
 
