@@ -1,4 +1,4 @@
-import { createAppContainer } from '@/providers/app-container';
+import { createAppContainer } from '@/providers/create-app-container';
 import type { Services } from '@/services/services';
 import { DEVICE_STORE_ID, SETTINGS_KEY } from '@/store/settings.store';
 import { startSession } from '@/store/start-session';
