@@ -115,6 +115,10 @@ class Party(ApiModel):
     saarc: PersonCount
     foreigners: PersonCount
 
+    @property
+    def party_size(self) -> int:
+        return self.adults + self.children + self.saarc + self.foreigners
+
 
 class Ticket(Party, TicketPrices, LocalizedName, BillBase):
     record_type = RecordType.TICKET
@@ -129,8 +133,7 @@ class Ticket(Party, TicketPrices, LocalizedName, BillBase):
 
     @model_validator(mode="after")
     def check_party(self) -> Self:
-        party_size = self.adults + self.children + self.saarc + self.foreigners
-        if not 1 <= party_size <= limits.PARTY_SIZE:
+        if not 1 <= self.party_size <= limits.PARTY_SIZE:
             raise ValueError(f"party size must be from 1 to {limits.PARTY_SIZE}")
         return self
 

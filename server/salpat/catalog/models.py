@@ -25,7 +25,7 @@ class Unit(StrEnum):
 class TicketKind(StrEnum):
     ELEPHANT_RIDE = "elephant_ride"
     JEEP_SAFARI = "jeep_safari"
-    JUNGLE_PASS = "jungle_pass"
+    JUNGLE_PASS = "jungle_pass"  # noqa: S105
     MACHAN = "machan"
     CANOE = "canoe"
 
