@@ -37,7 +37,8 @@ function createNumberFormatter(numberingSystem: NumberingSystem): FormatterModul
     init: () => undefined,
     add: () => undefined,
     addCached: () => undefined,
-    format: (value) => (typeof value === 'number' ? formatNumber(value, numberingSystem) : value),
+    format: (value: unknown) =>
+      typeof value === 'number' ? formatNumber(value, numberingSystem) : String(value ?? ''),
   };
 }
 

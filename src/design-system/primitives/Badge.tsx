@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '../theme';
-import type { Tone } from '../tokens/colors';
+import { COLORS, createTones, type Tone } from '../tokens/colors';
 import type { IconName } from '../tokens/icon-names';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+
+/** The header is dark in both schemes, so only the light tones stand out on it. */
+const HEADER_TONES = createTones(COLORS.light);
 
 interface BadgeProps {
   label: string;
@@ -24,7 +27,7 @@ function Pill({
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const { foreground, background } = {
-    ...tones,
+    ...(isLarge ? HEADER_TONES : tones),
     header: { foreground: colors.onHeader, background: colors.headerControl },
     camera: { foreground: colors.onHeader, background: colors.cameraControl },
   }[tone];

@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 const DEFAULT_SIZE = 44;
 const ICON_RATIO = 0.56;
+/** The first letter, or the first Devanagari syllable, because a bare र looks like the digit २. */
+const INITIAL_PATTERN = /^(?:.\u094D)*.[\u0900-\u0903\u093C-\u094C]*/u;
 
 function Circle({
   size,
@@ -78,7 +80,7 @@ interface AvatarProps {
 
 export function Avatar({ name, tone = 'primary', size = DEFAULT_SIZE }: AvatarProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
-  const [initial = ''] = name.trim();
+  const initial = INITIAL_PATTERN.exec(name.trim())?.[0] ?? '';
   return (
     <Circle size={size} color={background}>
       <Text

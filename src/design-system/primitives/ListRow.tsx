@@ -9,6 +9,9 @@ import { IconCircle } from './IconCircle';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from './Text';
 
+/** The glyph has wide side bearings, which would take width from the title. */
+const CHEVRON_STYLE = { marginHorizontal: -6 };
+
 export interface ListRowProps extends Pick<
   SpringPressableProps,
   'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'testID'
@@ -37,7 +40,7 @@ export function ListRow({
   leading,
   value,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="muted" />,
+  trailing = onPress && <Icon name="chevron-right" color="muted" style={CHEVRON_STYLE} />,
   children,
   ...props
 }: ListRowProps): ReactElement {
@@ -95,6 +98,6 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   extra: { marginTop: spacing.xs, gap: spacing.xs },
 }));

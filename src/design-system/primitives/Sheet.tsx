@@ -74,7 +74,7 @@ function OpenSheet({
       testIDs={{ sheet: testID }}
     >
       <View style={[styles.header, { backgroundColor: colors[headerColor] }]}>
-        <View style={styles.handle} />
+        <View style={[styles.handle, headerColor !== 'background' && styles.handleOnColor]} />
         {header}
         {!header && title ? (
           <View style={styles.titleBar}>
@@ -123,10 +123,16 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.outline,
     opacity: 0.6,
   },
+  handleOnColor: { backgroundColor: colors.onHeader },
   titleBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  scrollContent: { paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  scrollContent: { paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 }));

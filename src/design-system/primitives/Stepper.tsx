@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { NumberingSystem } from '@/domain/device-settings';
-import { convertDigits } from '@/domain/digits';
+import { convertDigits, convertToLatinDigits } from '@/domain/digits';
 import { formatQuantity, parseQuantity, THOUSANDTHS_PER_UNIT } from '@/domain/quantity';
 
 import { playHaptic } from '../haptics';
@@ -16,11 +16,12 @@ import { BareInput } from './TextField';
 /** An upper bound on a digit's width as a share of the font size, in both numbering systems. */
 const DIGIT_WIDTH_RATIO = 0.66;
 const MAX_INPUT_WIDTH = 140;
+const SHORT_VALUE_PRESETS = { medium: 'headline', large: 'display' } as const;
 
 export interface StepperProps {
   label: string;
   caption?: string;
-  /** The text as typed. The caller parses it, so bad input gets an error and is never altered. */
+  /** The typed text in Latin digits. The caller parses it, so bad input gets an error. */
   value: string;
   onChangeText: (text: string) => void;
   onBlur?: () => void;
@@ -65,7 +66,7 @@ export function Stepper({
     onChangeText(formatQuantity(Math.min(Math.max(next, minThousandths), maxThousandths), 'latin'));
   }
 
-  const preset = size === 'large' && value.length <= 3 ? 'display' : 'title';
+  const preset = value.length <= 3 ? SHORT_VALUE_PRESETS[size] : 'title';
   const { fontSize } = getTextStyle(preset, language, value);
   const width = Math.min(
     value.length * fontSize * fontScale * DIGIT_WIDTH_RATIO + 8,
@@ -97,8 +98,8 @@ export function Stepper({
             preset={preset}
             inputMode={allowsDecimals ? 'decimal' : 'numeric'}
             selectTextOnFocus
-            value={isFocused ? value : convertDigits(value, numberingSystem)}
-            onChangeText={onChangeText}
+            value={convertDigits(value, numberingSystem)}
+            onChangeText={(text) => onChangeText(convertToLatinDigits(text))}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);

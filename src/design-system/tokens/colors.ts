@@ -17,7 +17,7 @@ const FIXED_COLORS = {
   headerControl: 'rgba(0, 0, 0, 0.22)',
   camera: '#101613',
   cameraControl: 'rgba(12, 16, 14, 0.78)',
-  backdrop: 'rgba(6, 12, 9, 0.55)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
   chartCash: '#8FE3BD',
   chartDigital: '#F6B23A',
   transparent: 'transparent',
