@@ -119,9 +119,9 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
-    // Playwright names a fixture's callback `use`, which is not the React hook.
+    // Playwright names a fixture's callback `use`, and Metro never bundles these files.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   prettierConfig,
 ]);
