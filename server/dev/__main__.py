@@ -9,14 +9,13 @@ from sqlmodel import select
 
 from dev.app import create_dev_app, create_dev_settings
 from dev.databases import get_database_url, prepare_database
+from dev.seed import seed_example_office
 from salpat.core.clock import get_system_time
 from salpat.core.database import create_database_engine, open_session
 from salpat.offices.models import Office
 
 
 def seed_empty_database(database_url: str) -> None:
-    from dev.seed import seed_example_office
-
     engine = create_database_engine(create_dev_settings(database_url))
     with open_session(engine) as session:
         if session.exec(select(Office.id).limit(1)).first() is None:
