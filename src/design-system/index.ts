@@ -34,7 +34,7 @@ export { SearchField, TextField, type TextFieldProps } from './primitives/TextFi
 export { Toast } from './primitives/Toast';
 export { createStyles, type Theme, ThemeProvider, useTheme } from './theme';
 export type { ColorName, ColorScheme, Tone } from './tokens/colors';
-export { FONT_ASSETS, useAppFonts } from './tokens/fonts';
+export { useAppFonts } from './tokens/fonts';
 export type { IconName } from './tokens/icon-names';
 export { type Kind, KIND_ICONS } from './tokens/kinds';
 export type { TextPreset } from './tokens/typography';

@@ -37,8 +37,8 @@ function createNumberFormatter(numberingSystem: NumberingSystem): FormatterModul
     init: () => undefined,
     add: () => undefined,
     addCached: () => undefined,
-    format: (value: unknown) =>
-      typeof value === 'number' ? formatNumber(value, numberingSystem) : String(value ?? ''),
+    format: (value: string | number | null | undefined) =>
+      typeof value === 'number' ? formatNumber(value, numberingSystem) : (value ?? ''),
   };
 }
 
