@@ -1,7 +1,6 @@
 """Create record tables"""
 
 import sqlalchemy as sa
-import sqlmodel.sql.sqltypes
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
@@ -15,113 +14,71 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("mark_no", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("species", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mark_no", sa.String(), nullable=False),
+        sa.Column("species", sa.String(), nullable=False),
         sa.Column("volume_cft", sa.Numeric(precision=15, scale=3), nullable=False),
         sa.Column("sold_cft", sa.Numeric(precision=15, scale=3), nullable=False),
-        sa.Column("retired_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["office_id"],
-            ["offices.id"],
-        ),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_chhapans_revision", "chhapans", ["office_id", "revision"], unique=False)
+    op.create_index("ix_chhapans_revision", "chhapans", ["office_id", "revision"])
     op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("address", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("address", sa.String(), nullable=True),
         sa.Column("member_of_cfug", sa.Boolean(), nullable=False),
-        sa.Column("member_no", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("ward", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["office_id"],
-            ["offices.id"],
-        ),
+        sa.Column("member_no", sa.String(), nullable=True),
+        sa.Column("ward", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_customers_revision", "customers", ["office_id", "revision"], unique=False)
+    op.create_index("ix_customers_revision", "customers", ["office_id", "revision"])
     op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("name_en", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("name_ne", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "grass",
-                "firewood",
-                "furniture_wood",
-                name="productkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "unit",
-            sa.Enum("bhari", "kg", "cft", "piece", name="unit", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("name_ne", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("unit", sa.String(32), nullable=False),
         sa.Column("unit_price", sa.Integer(), nullable=False),
         sa.Column("member_price", sa.Integer(), nullable=True),
         sa.Column("purji_valid_days", sa.Integer(), nullable=False),
         sa.Column("requires_chhapan", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["office_id"],
-            ["offices.id"],
-        ),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_products_revision", "products", ["office_id", "revision"], unique=False)
+    op.create_index("ix_products_revision", "products", ["office_id", "revision"])
     op.create_table(
         "records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "sale",
-                "ticket",
-                "scan",
-                "void",
-                "closing",
-                "edit",
-                name="recordtype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("type", sa.String(32), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("retention_date", sa.Date(), nullable=True),
         sa.Column("author_uid", sa.Uuid(), nullable=False),
         sa.Column("uploader_uid", sa.Uuid(), nullable=False),
         sa.Column("installation_id", sa.Uuid(), nullable=False),
-        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("document", sa.JSON(), nullable=False),
         sa.Column("pass_document", sa.JSON(none_as_null=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["office_id"],
-            ["offices.id"],
-        ),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
     op.create_index(
         "ix_records_retention",
         "records",
         ["office_id", "retention_date"],
-        unique=False,
         postgresql_include=["revision", "type", "author_uid"],
     )
     op.create_index("ix_records_revision", "records", ["office_id", "revision"], unique=True)
@@ -130,23 +87,10 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("name_en", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("name_ne", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "elephant_ride",
-                "jeep_safari",
-                "jungle_pass",
-                "machan",
-                "canoe",
-                name="ticketkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("name_ne", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("price_adult", sa.Integer(), nullable=False),
         sa.Column("price_child", sa.Integer(), nullable=False),
         sa.Column("price_foreigner", sa.Integer(), nullable=False),
@@ -155,212 +99,119 @@ def upgrade() -> None:
         sa.Column("max_party", sa.Integer(), nullable=False),
         sa.Column("needs_vehicle", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["office_id"],
-            ["offices.id"],
-        ),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index(
-        "ix_ticket_types_revision", "ticket_types", ["office_id", "revision"], unique=False
-    )
+    op.create_index("ix_ticket_types_revision", "ticket_types", ["office_id", "revision"])
     op.create_table(
         "bills",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "sale",
-                "ticket",
-                "scan",
-                "void",
-                "closing",
-                "edit",
-                name="recordtype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("bill_no", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("device_short", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("type", sa.String(32), nullable=False),
+        sa.Column("bill_no", sa.String(), nullable=False),
+        sa.Column("device_short", sa.String(), nullable=False),
         sa.Column("number_date", sa.Date(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("clerk_uid", sa.Uuid(), nullable=False),
-        sa.Column("clerk_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("clerk_name", sa.String(), nullable=False),
         sa.Column("total", sa.BigInteger(), nullable=False),
-        sa.Column(
-            "payment",
-            sa.Enum("cash", "digital", name="paymentmethod", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("payment_reference", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("payment", sa.String(32), nullable=False),
+        sa.Column("payment_reference", sa.String(), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
-        sa.Column("holder_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("holder_name", sa.String(), nullable=True),
         sa.Column("code_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["id", "office_id"],
-            ["records.id", "records.office_id"],
-        ),
+        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index(
-        "ix_bills_business_date",
-        "bills",
-        ["office_id", "business_date", "created_at"],
-        unique=False,
-    )
+    op.create_index("ix_bills_business_date", "bills", ["office_id", "business_date", "created_at"])
     op.create_index(
         "ix_bills_code",
         "bills",
         ["office_id", "code_id"],
-        unique=False,
         postgresql_where=sa.text("code_id IS NOT NULL"),
     )
     op.create_index(
         "ix_bills_customer",
         "bills",
         ["office_id", "customer_id"],
-        unique=False,
         postgresql_where=sa.text("customer_id IS NOT NULL"),
     )
     op.create_index(
-        "ix_bills_number",
-        "bills",
-        ["office_id", "number_date", "device_short", "sequence"],
-        unique=False,
+        "ix_bills_number", "bills", ["office_id", "number_date", "device_short", "sequence"]
     )
     op.create_table(
         "edits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "entity_type",
-            sa.Enum(
-                "office",
-                "product",
-                "ticketType",
-                "customer",
-                "chhapan",
-                name="entitytype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("entity_type", sa.String(32), nullable=False),
         sa.Column("entity_id", sa.Uuid(), nullable=False),
         sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("author_uid", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id", "office_id"],
-            ["records.id", "records.office_id"],
-        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index(
-        "ix_edits_entity", "edits", ["office_id", "entity_type", "entity_id"], unique=False
-    )
+    op.create_index("ix_edits_entity", "edits", ["office_id", "entity_type", "entity_id"])
     op.create_table(
         "scans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("code_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "item_kind",
-            sa.Enum("ticket", "purji", name="itemkind", native_enum=False, length=32),
-            nullable=True,
-        ),
-        sa.Column(
-            "result",
-            sa.Enum("valid", "used", "invalid", name="scanresult", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("item_kind", sa.String(32), nullable=True),
+        sa.Column("result", sa.String(32), nullable=False),
         sa.Column("head_count", sa.Integer(), nullable=False),
         sa.Column("guard_uid", sa.Uuid(), nullable=False),
-        sa.Column("guard_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("guard_name", sa.String(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id", "office_id"],
-            ["records.id", "records.office_id"],
-        ),
+        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_scans_business_date", "scans", ["office_id", "business_date"], unique=False)
-    op.create_index("ix_scans_code", "scans", ["office_id", "code_id"], unique=False)
+    op.create_index("ix_scans_business_date", "scans", ["office_id", "business_date"])
+    op.create_index("ix_scans_code", "scans", ["office_id", "code_id"])
     op.create_table(
         "voids",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("bill_id", sa.Uuid(), nullable=False),
         sa.Column("code_id", sa.Uuid(), nullable=True),
-        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
         sa.Column("admin_uid", sa.Uuid(), nullable=False),
-        sa.Column("admin_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id", "office_id"],
-            ["records.id", "records.office_id"],
-        ),
+        sa.Column("admin_name", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_voids_bill", "voids", ["office_id", "bill_id"], unique=False)
+    op.create_index("ix_voids_bill", "voids", ["office_id", "bill_id"])
     op.create_table(
         "sale_lines",
         sa.Column("bill_id", sa.Uuid(), nullable=False),
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("clerk_uid", sa.Uuid(), nullable=False),
-        sa.Column("name_en", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("name_ne", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("name_ne", sa.String(), nullable=False),
         sa.Column("total", sa.BigInteger(), nullable=False),
         sa.Column("line_index", sa.Integer(), nullable=False),
-        sa.Column(
-            "payment",
-            sa.Enum("cash", "digital", name="paymentmethod", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("payment", sa.String(32), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "grass",
-                "firewood",
-                "furniture_wood",
-                name="productkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "unit",
-            sa.Enum("bhari", "kg", "cft", "piece", name="unit", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("unit", sa.String(32), nullable=False),
         sa.Column("qty", sa.Numeric(precision=15, scale=3), nullable=False),
         sa.Column("unit_price", sa.Integer(), nullable=False),
         sa.Column("is_member_price", sa.Boolean(), nullable=False),
         sa.Column("chhapan_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["bill_id", "office_id"],
-            ["bills.id", "bills.office_id"],
-        ),
+        sa.ForeignKeyConstraint(["bill_id", "office_id"], ["bills.id", "bills.office_id"]),
         sa.PrimaryKeyConstraint("bill_id", "office_id", "line_index"),
     )
-    op.create_index(
-        "ix_sale_lines_business_date", "sale_lines", ["office_id", "business_date"], unique=False
-    )
+    op.create_index("ix_sale_lines_business_date", "sale_lines", ["office_id", "business_date"])
     op.create_index(
         "ix_sale_lines_chhapan",
         "sale_lines",
         ["office_id", "chhapan_id"],
-        unique=False,
         postgresql_where=sa.text("chhapan_id IS NOT NULL"),
     )
     op.create_table(
@@ -369,29 +220,12 @@ def upgrade() -> None:
         sa.Column("office_id", sa.Uuid(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("clerk_uid", sa.Uuid(), nullable=False),
-        sa.Column("name_en", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("name_ne", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name_en", sa.String(), nullable=False),
+        sa.Column("name_ne", sa.String(), nullable=False),
         sa.Column("total", sa.BigInteger(), nullable=False),
-        sa.Column(
-            "payment",
-            sa.Enum("cash", "digital", name="paymentmethod", native_enum=False, length=32),
-            nullable=False,
-        ),
+        sa.Column("payment", sa.String(32), nullable=False),
         sa.Column("type_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "elephant_ride",
-                "jeep_safari",
-                "jungle_pass",
-                "machan",
-                "canoe",
-                name="ticketkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("visit_date", sa.Date(), nullable=False),
         sa.Column("adults", sa.Integer(), nullable=False),
         sa.Column("children", sa.Integer(), nullable=False),
@@ -402,15 +236,10 @@ def upgrade() -> None:
         sa.Column("price_foreigner", sa.Integer(), nullable=False),
         sa.Column("price_saarc", sa.Integer(), nullable=True),
         sa.Column("flat_fee", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["bill_id", "office_id"],
-            ["bills.id", "bills.office_id"],
-        ),
+        sa.ForeignKeyConstraint(["bill_id", "office_id"], ["bills.id", "bills.office_id"]),
         sa.PrimaryKeyConstraint("bill_id", "office_id"),
     )
-    op.create_index(
-        "ix_tickets_business_date", "tickets", ["office_id", "business_date"], unique=False
-    )
+    op.create_index("ix_tickets_business_date", "tickets", ["office_id", "business_date"])
 
 
 def downgrade() -> None:

@@ -1,15 +1,19 @@
 """Stores accepted bills and voids in their typed tables."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlmodel import Session
+from sqlalchemy import update
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, col
 
 from salpat.bills.bill_number import parse_bill_number
 from salpat.bills.models import BillEntry, SaleLineEntry, TicketEntry, VoidEntry
 from salpat.bills.schemas import Bill, BillVoid, PrintProgress, PrintState, Sale, Ticket
 from salpat.bills.totals import calculate_line_total
 from salpat.core.business_date import get_business_date
-from salpat.records.bulk import RowValues, insert_rows, select_column_values
+from salpat.records.bulk import RowValues, insert_rows, is_any_of, select_column_values
+from salpat.records.models import StoredRecord
 
 
 def insert_bills(session: Session, bills: Sequence[Bill]) -> None:
@@ -22,6 +26,26 @@ def insert_bills(session: Session, bills: Sequence[Bill]) -> None:
 
 def insert_voids(session: Session, voids: Sequence[BillVoid]) -> None:
     insert_rows(session, VoidEntry, [select_column_values(VoidEntry, void) for void in voids])
+    if voids:
+        extend_void_retention(session, voids[0].office_id, [void.id for void in voids])
+
+
+def extend_void_retention(session: Session, office_id: UUID, void_ids: Sequence[UUID]) -> None:
+    """Keep each void in pulls for as long as its bill, even if the admin's clock was behind."""
+    bill_record = aliased(StoredRecord)
+    session.connection().execute(
+        update(StoredRecord)
+        .where(
+            col(VoidEntry.office_id) == office_id,
+            is_any_of(col(VoidEntry.id), void_ids),
+            col(StoredRecord.office_id) == office_id,
+            col(StoredRecord.id) == VoidEntry.id,
+            col(bill_record.office_id) == office_id,
+            col(bill_record.id) == VoidEntry.bill_id,
+            col(bill_record.retention_date) > col(StoredRecord.retention_date),
+        )
+        .values(retention_date=bill_record.retention_date)
+    )
 
 
 def create_bill_row(bill: Bill) -> RowValues:

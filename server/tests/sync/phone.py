@@ -8,12 +8,15 @@ from decimal import Decimal
 from uuid import UUID
 
 from fastapi.testclient import TestClient
+from sqlmodel import Session
 
 from dev.records import RecordFactory, SaleItem, serialize_record
 from salpat.bills.schemas import Party, Sale, Ticket
-from salpat.edits.schemas import ChhapanEdit, CustomerEdit, ProductEdit, TicketTypeEdit
+from salpat.edits.schemas import ChhapanEdit, CustomerEdit, OfficeEdit, ProductEdit, TicketTypeEdit
+from salpat.offices.revisions import allocate_revision
 from salpat.records.models import Document
 from salpat.records.schemas import Record
+from salpat.staff.models import Staff
 from salpat.sync.schemas import PullResponse
 from tests.support import SignedInStaff, create_auth_headers
 
@@ -104,3 +107,27 @@ def override_fields(record: Record, **fields: object) -> Document:
 
 def get_ids(rows: list[Document]) -> list[UUID]:
     return [UUID(row["id"]) for row in rows]
+
+
+def update_staff(session: Session, staff: Staff, **fields: object) -> None:
+    revision = allocate_revision(session, staff.office_id)
+    session.get_one(Staff, staff.uid).sqlmodel_update({**fields, "revision": revision})
+    session.commit()
+
+
+def create_all_record_types(phone: Phone, catalog: Catalog) -> dict[str, Record]:
+    sale = phone.create_sale([SaleItem(catalog.grass, Decimal(3))], catalog.customer)
+    ticket = phone.create_jungle_pass(catalog)
+    edits = {
+        name: phone.create_edit(type(edit), edit.changes, edit.entity_id)
+        for name, edit in vars(catalog).items()
+    }
+    return {
+        **edits,
+        "office": phone.create_edit(OfficeEdit, {"name": "Kumroj"}, catalog.grass.office_id),
+        "sale": sale,
+        "ticket": ticket,
+        "scan": phone.create_scan(sale),
+        "void": phone.create_void(ticket),
+        "closing": phone.create_closing([sale, ticket]),
+    }
