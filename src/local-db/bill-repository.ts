@@ -1,0 +1,121 @@
+import { formatBillNumber } from '@/domain/bill-number';
+import { type Bill, mergePrintProgress, type PrintProgress, type Sale } from '@/domain/bills';
+import { getBusinessDate } from '@/domain/business-date';
+import type { Accepted } from '@/services/api/wire-format';
+
+import { BillCounter } from './bill-counter';
+import { DatedTable } from './dated-table';
+import type { Metadata } from './metadata';
+import { overlayRows, type RepositoryContext } from './repository-context';
+
+export interface BillNumberContext {
+  officeCode: string;
+  deviceShort: string;
+  now: Date;
+}
+
+/** Sales and tickets, partitioned by business date. Lists are unordered and include voided bills. */
+export class BillRepository {
+  readonly table: DatedTable<Accepted<Bill>>;
+  private readonly counter: BillCounter;
+
+  constructor(
+    private readonly context: RepositoryContext,
+    private readonly metadata: Metadata,
+  ) {
+    this.table = new DatedTable(context.store, 'bill');
+    this.counter = new BillCounter(context.store);
+    for (const entry of context.outbox.list()) {
+      if (entry.type === 'bill' && !entry.isPrintUpdate) this.counter.markUsed(entry.data.billNo);
+    }
+  }
+
+  /**
+   * Numbers and queues a new bill. The outbox write is the commit point: a kill or a
+   * `StorageWriteError` before it leaves no bill and uses no number.
+   */
+  saveNew<NewBill extends Bill>(
+    { officeCode, deviceShort, now }: BillNumberContext,
+    createBill: (billNo: string) => NewBill,
+  ): NewBill {
+    const businessDate = getBusinessDate(now);
+    const sequence = this.counter.getNextSequence(businessDate);
+    const bill = createBill(formatBillNumber({ officeCode, deviceShort, businessDate, sequence }));
+    this.context.changes.runBatch(() => {
+      this.metadata.set('lastBill', { id: bill.id, isShown: false });
+      this.context.outbox.save({ type: 'bill', data: bill });
+      this.counter.markUsed(bill.billNo);
+    });
+    return bill;
+  }
+
+  get(id: string): Bill | undefined {
+    const entry = this.context.outbox.get(id);
+    return entry?.type === 'bill' ? entry.data : this.table.find(id);
+  }
+
+  /** Returns the bill most recently saved on this phone. */
+  getLast(): Bill | undefined {
+    const lastBill = this.metadata.get('lastBill');
+    return lastBill && this.get(lastBill.id);
+  }
+
+  /** Returns the bill that was saved but whose receipt never appeared. */
+  getUnshown(): Bill | undefined {
+    return this.metadata.get('lastBill')?.isShown === false ? this.getLast() : undefined;
+  }
+
+  markShown(id: string): void {
+    const lastBill = this.metadata.get('lastBill');
+    if (lastBill?.id === id && !lastBill.isShown) {
+      this.metadata.set('lastBill', { id, isShown: true });
+    }
+  }
+
+  listByDate(businessDate: string): Bill[] {
+    return overlayRows<Bill>(
+      this.table.listByDate(businessDate),
+      this.context.outbox.listRecords('bill', businessDate),
+    );
+  }
+
+  /** Returns the bills of any date whose stored text contains `substring`, such as an id. */
+  listContaining(substring: string): Bill[] {
+    const pendingBills = this.context.outbox
+      .listRecords('bill')
+      .filter((bill) => JSON.stringify(bill).includes(substring));
+    return overlayRows<Bill>(this.table.listContaining(substring), pendingBills);
+  }
+
+  listSalesByCustomer(customerId: string): Sale[] {
+    return this.listContaining(customerId).filter((bill) => bill.type === 'sale');
+  }
+
+  listSalesByChhapan(chhapanId: string): Sale[] {
+    return this.listContaining(chhapanId).filter((bill) => bill.type === 'sale');
+  }
+
+  savePrintProgress(id: string, progress: PrintProgress): void {
+    const bill = this.get(id);
+    if (bill === undefined) return;
+    const merged = mergePrintProgress(bill, progress);
+    if (merged.printState === bill.printState && merged.copyCount === bill.copyCount) return;
+    this.context.outbox.save(
+      { type: 'bill', data: { ...bill, ...merged } },
+      { isPrintUpdate: true },
+    );
+  }
+
+  getAccepted(bill: Bill): Accepted<Bill> | undefined {
+    return this.table.getPartition(getBusinessDate(new Date(bill.createdAt))).get(bill.id);
+  }
+
+  storeAccepted(bill: Accepted<Bill>): void {
+    this.counter.persist();
+    const storedBill = this.getAccepted(bill) ?? bill;
+    this.table
+      .getPartition(getBusinessDate(new Date(bill.createdAt)))
+      .put({ ...bill, ...mergePrintProgress(storedBill, bill) });
+    this.context.changes.publish('bills');
+  }
+}

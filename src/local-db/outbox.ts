@@ -1,0 +1,158 @@
+import type { PushReason } from '@/services/api/sync-api';
+
+import type { ChangeFeed, Topic } from './change-feed';
+import type { JsonStore } from './json-store';
+import {
+  getLookupValues,
+  type OutboxEntry,
+  type OutboxRecord,
+  type RecordsByType,
+  type RecordType,
+  type SyncState,
+} from './outbox-entry';
+
+const PARTITION = 'outbox';
+
+export interface OutboxCounts {
+  pendingCount: number;
+  conflictCount: number;
+}
+
+/** Records that the server has not accepted yet. Each is one stored value, so it is whole or absent. */
+export class Outbox {
+  private readonly entries = new Map<string, OutboxEntry>();
+  private readonly index = new Map<string, Map<string, OutboxEntry>>();
+  private readonly counts = { pending: 0, conflict: 0 };
+  private readonly saveListeners = new Set<() => void>();
+  private lastSequence = 0;
+
+  constructor(
+    private readonly store: JsonStore,
+    private readonly changes: ChangeFeed,
+  ) {
+    const entries = store.readAll<OutboxEntry>(PARTITION);
+    for (const entry of entries.sort(compareBySequence)) this.addToMemory(entry);
+  }
+
+  get(id: string): OutboxEntry | undefined {
+    return this.entries.get(id);
+  }
+
+  /** Returns every entry in dependency order. */
+  list(): OutboxEntry[] {
+    return Array.from(this.entries.values());
+  }
+
+  /** Returns the records of `type`; with `lookupValue`, those with that date or referenced id. */
+  listRecords<Type extends RecordType>(type: Type, lookupValue = ''): RecordsByType[Type][] {
+    const entries = this.index.get(`${type}:${lookupValue}`)?.values() ?? [];
+    return Array.from(entries, (entry) => entry.data as RecordsByType[Type]);
+  }
+
+  /** Print updates are not counted: their bills are on the server. */
+  getCounts(): OutboxCounts {
+    return { pendingCount: this.counts.pending, conflictCount: this.counts.conflict };
+  }
+
+  getSyncState(id: string): SyncState {
+    const entry = this.entries.get(id);
+    return entry === undefined || entry.isPrintUpdate ? 'synced' : entry.syncState;
+  }
+
+  /** Queues `record`, or replaces the data of the entry that has its id. */
+  save(record: OutboxRecord, { isPrintUpdate = false } = {}): void {
+    const { id } = record.data;
+    const state = this.entries.get(id) ?? {
+      id,
+      sequence: this.lastSequence + 1,
+      syncState: 'pending',
+      reason: null,
+      isPrintUpdate,
+    };
+    this.write({ ...state, ...record });
+    this.notifySaveListeners();
+  }
+
+  setSyncState(id: string, syncState: OutboxEntry['syncState'], reason: PushReason | null): void {
+    const entry = this.entries.get(id);
+    if (entry === undefined || (entry.syncState === syncState && entry.reason === reason)) return;
+    this.write({ ...entry, syncState, reason });
+  }
+
+  /** Makes a rejected record pending again. */
+  retry(id: string): void {
+    this.setSyncState(id, 'pending', null);
+    this.notifySaveListeners();
+  }
+
+  remove(id: string): void {
+    const entry = this.entries.get(id);
+    if (entry === undefined) return;
+    this.store.remove(PARTITION, id);
+    this.entries.delete(id);
+    this.adjustCount(entry, -1);
+    for (const indexKey of getIndexKeys(entry)) {
+      const indexedEntries = this.index.get(indexKey);
+      indexedEntries?.delete(id);
+      if (indexedEntries?.size === 0) this.index.delete(indexKey);
+    }
+    this.changes.publish(...getTopics(entry));
+  }
+
+  /** Calls `listener` whenever there is something new to push. */
+  subscribeToSaves(listener: () => void): () => void {
+    this.saveListeners.add(listener);
+    return () => this.saveListeners.delete(listener);
+  }
+
+  private write(entry: OutboxEntry): void {
+    this.store.write(PARTITION, entry.id, entry);
+    this.addToMemory(entry);
+    this.changes.publish(...getTopics(entry));
+  }
+
+  private addToMemory(entry: OutboxEntry): void {
+    const replacedEntry = this.entries.get(entry.id);
+    if (replacedEntry !== undefined) this.adjustCount(replacedEntry, -1);
+    this.entries.set(entry.id, entry);
+    this.adjustCount(entry, 1);
+    this.lastSequence = Math.max(this.lastSequence, entry.sequence);
+    for (const indexKey of getIndexKeys(entry)) {
+      const indexedEntries = this.index.get(indexKey) ?? new Map<string, OutboxEntry>();
+      this.index.set(indexKey, indexedEntries.set(entry.id, entry));
+    }
+  }
+
+  private adjustCount(entry: OutboxEntry, difference: number): void {
+    if (!entry.isPrintUpdate) this.counts[entry.syncState] += difference;
+  }
+
+  private notifySaveListeners(): void {
+    for (const listener of this.saveListeners) listener();
+  }
+}
+
+function compareBySequence(first: OutboxEntry, second: OutboxEntry): number {
+  return first.sequence - second.sequence;
+}
+
+function getIndexKeys(entry: OutboxEntry): string[] {
+  return ['', ...getLookupValues(entry)]
+    .filter((value) => value !== null)
+    .map((value) => `${entry.type}:${value}`);
+}
+
+function getTopics(entry: OutboxEntry): Topic[] {
+  switch (entry.type) {
+    case 'bill':
+      return ['outbox', 'bills', 'passes', 'chhapan'];
+    case 'void':
+      return ['outbox', 'voids', 'chhapan'];
+    case 'scan':
+      return ['outbox', 'scans'];
+    case 'closing':
+      return ['outbox', 'closings'];
+    case 'edit':
+      return ['outbox', entry.data.entityType];
+  }
+}

@@ -1,0 +1,26 @@
+import type { StaffMember } from '@/domain/staff';
+
+import { RecordTable } from './record-table';
+import type { RepositoryContext } from './repository-context';
+
+export class StaffRepository {
+  readonly table: RecordTable<StaffMember & { id: string }>;
+
+  constructor(private readonly context: RepositoryContext) {
+    this.table = new RecordTable(context.store, 'staff');
+  }
+
+  get(uid: string): StaffMember | undefined {
+    return this.table.get(uid);
+  }
+
+  list(): StaffMember[] {
+    return this.table.list();
+  }
+
+  storeServerRow(member: StaffMember): void {
+    if (member.revision <= (this.get(member.uid)?.revision ?? -1)) return;
+    this.table.put({ ...member, id: member.uid });
+    this.context.changes.publish('staff');
+  }
+}
