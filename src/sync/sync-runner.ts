@@ -1,0 +1,55 @@
+import { getBusinessDate } from '@/domain/business-date';
+import { LIMITS } from '@/domain/limits';
+import { pruneDatabase } from '@/local-db/prune';
+
+import { AdaptiveBatchSize } from './adaptive-batch-size';
+import { pullAllPages } from './pull';
+import { pushOutbox } from './push';
+import { refreshCalendarTable, refreshLogo } from './resources';
+import type { SyncContext } from './sync-context';
+
+/** Small enough that storing one page does not hold the JS thread for long. */
+const PULL_PAGE_SIZE = 500;
+
+export interface SyncResult {
+  /** The phone's clock minus the server's. */
+  clockOffsetMs: number;
+}
+
+/** Runs complete sync cycles, one at a time. `SyncEngine` decides when. */
+export class SyncRunner {
+  private readonly pushBatchSize: AdaptiveBatchSize;
+  private readonly pullPageSize: AdaptiveBatchSize;
+  private lastPruneDate: string | null = null;
+
+  constructor(private readonly context: SyncContext) {
+    this.pushBatchSize = new AdaptiveBatchSize(LIMITS.pushBatchSize, context.clock);
+    this.pullPageSize = new AdaptiveBatchSize(PULL_PAGE_SIZE, context.clock);
+  }
+
+  /** Rejects with `ApiError` or `StorageWriteError`; whatever was not confirmed stays pending. */
+  async runCycle(): Promise<SyncResult> {
+    const { context } = this;
+    const { database, clock } = context;
+    const initialRole = context.getRole();
+    await pushOutbox(context, this.pushBatchSize);
+    const lastPage = await pullAllPages(context, this.pullPageSize);
+    const serverTime = new Date(lastPage.serverTime);
+    const now = clock.getNow();
+    database.metadata.set('serverTime', lastPage.serverTime);
+    database.metadata.set('lastSyncAt', now.toISOString());
+
+    if (context.getRole() !== initialRole) await pushOutbox(context, this.pushBatchSize);
+    await this.pruneOncePerDay(serverTime);
+    await refreshCalendarTable(context, lastPage.calendarVersion);
+    await refreshLogo(context);
+    return { clockOffsetMs: now.getTime() - serverTime.getTime() };
+  }
+
+  private async pruneOncePerDay(serverTime: Date): Promise<void> {
+    const serverDate = getBusinessDate(serverTime);
+    if (serverDate === this.lastPruneDate) return;
+    await pruneDatabase(this.context.database, serverTime);
+    this.lastPruneDate = serverDate;
+  }
+}
