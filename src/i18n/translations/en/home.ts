@@ -1,1 +1,16 @@
-export const home = {} as const;
+export const home = {
+  language: 'Language',
+  tabs: { sell: 'Sell', tickets: 'Tickets', scan: 'Scan', more: 'More' },
+  badge: {
+    pending: '{{count}} to send',
+    conflicts: '{{count}} to check',
+    offline: 'Offline',
+    failed: 'Sync failed',
+    synced: 'Synced',
+  },
+  clock: {
+    skewed: "This phone's time is wrong. Bills and entries will show the wrong time.",
+    wrong_date: "This phone's date is wrong. Correct it to sell or confirm entries.",
+    openSettings: 'Set date and time',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { OfficeHeader as default } from '@/components/OfficeHeader';

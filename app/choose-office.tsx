@@ -1,0 +1,1 @@
+export { ChooseOfficeScreen as default } from '@/features/auth';

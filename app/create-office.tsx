@@ -1,0 +1,1 @@
+export { CreateOfficeScreen as default } from '@/features/auth';

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import * as z from 'zod/mini';
+
+import {
+  createTextSchema,
+  createValidationMessage,
+  FormTextField,
+  useSchemaForm,
+} from '@/components/form';
+import { goBack } from '@/components/navigation';
+import { Banner, Button, Screen } from '@/design-system';
+import { convertToLatinDigits } from '@/domain/digits';
+import { useTranslation } from '@/i18n';
+import { createOffice, createSession, fetchMemberships } from '@/services/api/accounts-api';
+import { type ApiClient, ApiError } from '@/services/api/api-client';
+import { useApp } from '@/store/app-context';
+import { startSession } from '@/store/start-session';
+
+import { useAccountRequest } from './use-account-request';
+
+const officeSchema = z.object({
+  name: createTextSchema(),
+  code: z.string().check(
+    z.overwrite((code: string) => convertToLatinDigits(code).trim().toUpperCase()),
+    z.regex(/^[A-Z0-9]{4,8}$/, createValidationMessage('auth.create.codeFormat')),
+  ),
+});
+
+export function CreateOfficeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const app = useApp();
+  const { isPending, runRequest } = useAccountRequest();
+  const { control, handleSubmit, setError } = useSchemaForm(officeSchema, { name: '', code: '' });
+
+  async function enterOffice(api: ApiClient, fields: z.output<typeof officeSchema>): Promise<void> {
+    try {
+      await startSession(app, await createOffice(api, fields));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.failure === 'office_code_taken')) throw error;
+      // An earlier attempt may have created the office and lost its reply.
+      const memberships = await fetchMemberships(api);
+      const ownOffice = memberships.find(({ officeCode }) => officeCode === fields.code);
+      if (ownOffice) await startSession(app, await createSession(api, ownOffice.officeId));
+      else setError('code', { message: createValidationMessage('auth.create.codeTaken') });
+    }
+  }
+
+  const submitForm = handleSubmit((fields) => runRequest((api) => enterOffice(api, fields)));
+
+  return (
+    <Screen
+      title={t('auth.create.title')}
+      onBack={goBack}
+      footer={
+        <Button
+          icon="check"
+          label={t('auth.create.submit')}
+          isLoading={isPending}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('auth.create.name')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('auth.create.code')}
+        placeholder="BAGH"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Banner message={t('auth.create.codeHint')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { OfficeDatabases } from '@/local-db/office-databases';
+import type { Services } from '@/services/services';
+import type { AppContainer } from '@/store/app-context';
+import { createSessionStore } from '@/store/session.store';
+import { createSettingsStore, DEVICE_STORE_ID } from '@/store/settings.store';
+
+export function createAppContainer(services: Services): AppContainer {
+  const deviceStore = services.openStore(DEVICE_STORE_ID);
+  return {
+    services,
+    deviceStore,
+    databases: new OfficeDatabases(deviceStore, (storeId) => services.openStore(storeId)),
+    settingsStore: createSettingsStore(deviceStore, services.system.getLanguage()),
+    sessionStore: createSessionStore(services.secrets),
+  };
+}
