@@ -84,6 +84,10 @@ describe('createTicket', () => {
     expect(createTicket(vehicleInput, buildBillContext()).vehicleNo).toBe(expected);
   });
 
+  it('throws for a blank lead name, which the server would reject', () => {
+    expect(() => createTicket({ ...input, leadName: ' ' }, buildBillContext())).toThrow('leadName');
+  });
+
   it('throws when the visit date has passed in Nepal', () => {
     const context = buildBillContext({ now: new Date('2027-01-11T18:15:00Z') });
     expect(() => createTicket(input, context)).toThrow('date_in_past');

@@ -67,12 +67,15 @@ export function validateVisitDate(visitDate: string, today: string): VisitDateEr
   return daysAhead > LIMITS.visitDaysAhead ? 'date_too_far' : null;
 }
 
-/** Throws when `validateParty` or `validateVisitDate` returns an error. */
+/** Throws when `validateParty` or `validateVisitDate` returns an error, or `leadName` is blank. */
 export function createTicket(input: TicketInput, context: BillContext): Ticket {
   const { ticketType, party, visitDate } = input;
   const error =
     validateParty(party, ticketType) ?? validateVisitDate(visitDate, getBusinessDate(context.now));
   if (error !== null) throw new RangeError(`input.party or input.visitDate is invalid: ${error}`);
+
+  const leadName = normalizeText(input.leadName);
+  if (leadName === '') throw new RangeError('input.leadName is blank');
 
   const id = createTicketId(
     { validityDate: visitDate, ticketKind: ticketType.kind, partySize: getPartySize(party) },
@@ -95,7 +98,7 @@ export function createTicket(input: TicketInput, context: BillContext): Ticket {
     children: party.children,
     saarc: party.saarc,
     foreigners: party.foreigners,
-    leadName: normalizeText(input.leadName),
+    leadName,
     vehicleNo: ticketType.needsVehicle ? normalizeOptionalText(input.vehicleNo) : null,
     visitDate,
     total: calculateTicketTotal(ticketType, party),

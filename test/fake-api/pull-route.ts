@@ -85,8 +85,11 @@ export const handlePull: RouteHandler = ({ query, token }, { accounts, calendarT
   const now = clock.getNow();
 
   const cursorPrefix = getCursorPrefix(caller);
-  const isRestart = !since.startsWith(cursorPrefix);
-  const sinceRevision = isRestart ? 0 : Number(since.slice(cursorPrefix.length));
+  const cursorRevision = since.startsWith(cursorPrefix)
+    ? Number(since.slice(cursorPrefix.length))
+    : NaN;
+  const isRestart = !Number.isInteger(cursorRevision) || cursorRevision > office.revision;
+  const sinceRevision = isRestart ? 0 : cursorRevision;
   const rows = listVisibleRows(caller, now)
     .filter((row) => row.revision > sinceRevision)
     .sort((first, second) => first.revision - second.revision);

@@ -71,13 +71,15 @@ function listReferences({ type, data }: PushRecord, office: FakeOffice): Referen
 }
 
 function refersToOtherOffice(record: PushRecord, { office, otherOffices }: PushContext): boolean {
-  return (
-    record.data.officeId !== office.id ||
-    listReferences(record, office).some(([type, id]) =>
-      type === 'office'
-        ? id !== office.id
-        : otherOffices.some((other) => other.entities[type].has(id)),
-    )
+  const unknownReferences = listReferences(record, office).filter(
+    ([type, id]) => !office.entities[type].has(id),
+  );
+  const billId =
+    record.type === 'void' && !office.records.has(record.data.billId) ? record.data.billId : '';
+  return otherOffices.some(
+    (other) =>
+      other.records.has(billId) ||
+      unknownReferences.some(([type, id]) => other.entities[type].has(id)),
   );
 }
 
@@ -94,8 +96,7 @@ function serializeContent({ type, data }: PushRecord): string {
 
 function pushRecord(record: PushRecord, context: PushContext): PushResult {
   const { office, staff, installationId } = context;
-  if (refersToOtherOffice(record, context)) return createRefusal('rejected', 'other_office');
-  if (!hasCorrectTotal(record)) return createRefusal('rejected', 'total_mismatch');
+  if (record.data.officeId !== office.id) return createRefusal('rejected', 'other_office');
   if (!canUpload(staff.role, record)) return createRefusal('deferred', 'uploader_role');
 
   const stored = office.records.get(record.data.id);
@@ -109,6 +110,8 @@ function pushRecord(record: PushRecord, context: PushContext): PushResult {
     return { status: 'accepted', reason: null, acceptedRevision: stored.acceptedRevision };
   }
 
+  if (!hasCorrectTotal(record)) return createRefusal('rejected', 'total_mismatch');
+  if (refersToOtherOffice(record, context)) return createRefusal('rejected', 'other_office');
   if (!office.installations.get(installationId)?.signedInUids.has(getAuthorUid(record))) {
     return createRefusal('deferred', 'author_not_signed_in');
   }
@@ -117,9 +120,8 @@ function pushRecord(record: PushRecord, context: PushContext): PushResult {
 }
 
 function listReferencedRows(records: PushRecord[], { office, staff }: Caller): TableRow[] {
-  const references = records
-    .filter((record) => canUpload(staff.role, record))
-    .flatMap((record) => listReferences(record, office));
+  if (staff.role === 'guard') return [];
+  const references = records.flatMap((record) => listReferences(record, office));
   return [...new Map(references.map(([type, id]) => [id, type]))].flatMap(([id, type]) => {
     const entity = office.entities[type].get(id);
     return entity === undefined ? [] : [createEntityRow(type, entity)];

@@ -5,10 +5,15 @@ import { parseBillNumber } from '@/domain/bill-number';
 import { PAYMENT_METHODS, PRINT_STATES } from '@/domain/bills';
 import { PRODUCT_KINDS, TICKET_KINDS, UNITS } from '@/domain/catalog';
 import { LIMITS } from '@/domain/limits';
+import { validateQuantity } from '@/domain/quantity';
 import { getTextLength } from '@/domain/text';
 
 function createTextSchema(maximumLength: number): z.ZodString {
-  return z.string().refine((text) => getTextLength(text) <= maximumLength);
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .refine((text) => getTextLength(text) <= maximumLength);
 }
 
 const id = z.guid();
@@ -20,7 +25,7 @@ const cash = count.max(LIMITS.cashPaisa);
 const quantity = z.int().min(1).max(LIMITS.quantityThousandths);
 const shortText = createTextSchema(LIMITS.shortTextLength);
 const longText = createTextSchema(LIMITS.longTextLength);
-export const nameSchema = createTextSchema(LIMITS.nameLength).min(1);
+export const nameSchema = createTextSchema(LIMITS.nameLength);
 
 const localizedName = { nameEn: nameSchema, nameNe: nameSchema };
 const ticketPrices = {
@@ -55,12 +60,16 @@ const saleLine = z.object({
   species: nameSchema.nullable(),
 });
 
+function matchesUnit({ unit, qtyThousandths, chhapanId }: z.infer<typeof saleLine>): boolean {
+  return validateQuantity(qtyThousandths, unit) === null && (chhapanId === null || unit === 'cft');
+}
+
 const sale = z.object({
   ...bill,
   type: z.literal('sale'),
   customerId: id.nullable(),
   customerName: nameSchema.nullable(),
-  lines: z.array(saleLine).min(1).max(LIMITS.saleLineCount),
+  lines: z.array(saleLine.refine(matchesUnit)).min(1).max(LIMITS.saleLineCount),
   purji: z.object({ id, code: z.string(), validUntil: date }).nullable(),
 });
 
@@ -110,7 +119,7 @@ const billVoid = z.object({
   officeId: id,
   billId: id,
   codeId: id.nullable(),
-  reason: longText.min(1),
+  reason: longText,
   adminUid: id,
   adminName: nameSchema,
   createdAt: instant,
@@ -164,7 +173,7 @@ export const ENTITY_FIELD_SCHEMAS = {
     ward: shortText.nullable(),
   }),
   chhapan: z.object({
-    markNo: shortText.min(1),
+    markNo: shortText,
     species: nameSchema,
     volumeCftThousandths: quantity,
     retiredAt: instant.nullable(),

@@ -1,0 +1,33 @@
+import axios from 'axios';
+import WebSocket from 'ws';
+
+import type { Network } from '@/services/services';
+
+import { FakeApi } from '../fake-api';
+import { startRealServer } from '../real-server';
+
+export interface Backend extends Pick<Network, 'httpAdapter' | 'openSocket'> {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export async function startFakeBackend(): Promise<Backend> {
+  const { httpAdapter, openSocket } = new FakeApi().createNetwork();
+  return { url: 'http://fake-api.test', httpAdapter, openSocket, stop: async () => undefined };
+}
+
+export async function startRealBackend(): Promise<Backend> {
+  const { url, stop } = await startRealServer();
+  return {
+    url,
+    stop,
+    httpAdapter: axios.getAdapter('http'),
+    openSocket(socketUrl, handlers) {
+      const socket = new WebSocket(socketUrl);
+      socket.on('open', () => handlers.onOpen());
+      socket.on('message', (data) => handlers.onMessage(String(data)));
+      socket.on('close', (code) => handlers.onClose(code));
+      return socket;
+    },
+  };
+}

@@ -1,0 +1,263 @@
+import { BUNDLED_CALENDAR_TABLE } from '@/domain/bikram-sambat';
+import { getBusinessDate } from '@/domain/business-date';
+
+import { buildPass, buildSaleLine } from '../factories';
+import { convertToWire } from '../fake-api';
+import type { Backend } from './backends';
+import { ACCOUNT_NAME, ANY_INSTANT, expectError } from './client';
+import {
+  buildTimberLine,
+  CHHAPAN,
+  CUSTOMER,
+  getIds,
+  getPastInstant,
+  GRASS,
+  Phone,
+  TICKET_TYPE,
+  TIMBER,
+  type Row,
+  type Rows,
+} from './phone';
+
+function listFilledTables(rows: Rows): string[] {
+  return Object.keys(rows)
+    .filter((table) => rows[table]?.length)
+    .sort();
+}
+
+function getExpectedEntityRow(entity: object): Row {
+  return {
+    ...(convertToWire(entity) as Row),
+    revision: expect.any(Number),
+    createdAt: ANY_INSTANT,
+  };
+}
+
+export function describePullContract(getBackend: () => Backend): void {
+  let admin: Phone;
+
+  async function createStockedOffice(): Promise<void> {
+    admin = await Phone.createStockedOffice(getBackend());
+  }
+
+  describe('pull', () => {
+    beforeEach(createStockedOffice);
+
+    it('returns every record as it was pushed, with its accepted revision', async () => {
+      const ticket = admin.buildTicket({ leadName: 'श्रीकृष्ण चौधरी', flatFee: 200_000 });
+      const sale = admin.buildSale({ lines: [buildTimberLine(1_130)] });
+      const records = [
+        sale,
+        ticket,
+        admin.buildScan(ticket.data),
+        admin.buildVoid(ticket.data),
+        admin.buildClosing(),
+      ];
+      const { results } = await admin.push(...records);
+      const [sales, tickets, scans, voids, closings] = records.map(({ data }, index) => [
+        convertToWire({ ...data, acceptedRevision: results[index]?.acceptedRevision }),
+      ]);
+      const { office, staff } = admin.session;
+
+      expect(await admin.pull()).toEqual({
+        cursor: expect.any(String),
+        hasMore: false,
+        isRestart: true,
+        epoch: expect.any(String),
+        serverTime: ANY_INSTANT,
+        role: 'admin',
+        renewedToken: null,
+        calendarVersion: BUNDLED_CALENDAR_TABLE.version,
+        rows: {
+          offices: [office],
+          products: [GRASS, TIMBER].map(getExpectedEntityRow),
+          ticketTypes: [getExpectedEntityRow(TICKET_TYPE)],
+          customers: [getExpectedEntityRow(CUSTOMER)],
+          chhapans: [{ ...getExpectedEntityRow(CHHAPAN), remainingCft: 8.87, status: 'open' }],
+          staff: [
+            {
+              uid: staff.uid,
+              name: ACCOUNT_NAME,
+              role: 'admin',
+              active: true,
+              revision: expect.any(Number),
+            },
+          ],
+          sales,
+          tickets,
+          passes: [],
+          scans,
+          voids,
+          closings,
+        },
+      });
+    });
+
+    it('returns only what changed after the cursor', async () => {
+      const { cursor } = await admin.pull();
+      await admin.push(admin.buildSale());
+      const page = await admin.pull(cursor);
+      expect([page.isRestart, listFilledTables(page.rows)]).toEqual([false, ['sales']]);
+      expect(listFilledTables((await admin.pull(page.cursor)).rows)).toEqual([]);
+    });
+
+    it('returns each row once across pages', async () => {
+      let { cursor } = await admin.pull();
+      const sales = Array.from({ length: 4 }, () => admin.buildSale());
+      await admin.push(...sales);
+
+      const pages: unknown[] = [];
+      for (let hasMore = true; hasMore;) {
+        const page = await admin.pull(cursor, 2);
+        pages.push(getIds(page.rows.sales));
+        ({ cursor, hasMore } = page);
+      }
+      const saleIds = sales.map(({ data }) => data.id);
+      expect(pages).toEqual([saleIds.slice(0, 2), saleIds.slice(2)]);
+    });
+
+    it('gives a guard passes, scans and voids, and no amounts or customers', async () => {
+      const ticket = admin.buildTicket();
+      const sale = admin.buildSale({
+        lines: [
+          buildTimberLine(1_000),
+          buildSaleLine({ productId: GRASS.id, qtyThousandths: 2_500 }),
+        ],
+        customerId: CUSTOMER.id,
+        customerName: CUSTOMER.name,
+      });
+      const timberSale = admin.buildSale({ lines: [buildTimberLine(1_000)] });
+      await admin.push(
+        ticket,
+        sale,
+        timberSale,
+        admin.buildScan(sale.data),
+        admin.buildVoid(ticket.data),
+        admin.buildClosing(),
+      );
+
+      const { rows } = await (await admin.addStaffPhone('guard')).pull();
+      expect(listFilledTables(rows)).toEqual(['offices', 'passes', 'scans', 'staff', 'voids']);
+      expect(rows.passes).toEqual(convertToWire([buildPass(ticket.data), buildPass(sale.data)]));
+    });
+
+    it("gives a clerk no other clerk's closings", async () => {
+      const clerk = await admin.addStaffPhone('clerk');
+      const closing = clerk.buildClosing();
+      await clerk.push(closing);
+      await admin.push(admin.buildClosing());
+      expect(getIds((await clerk.pull()).rows.closings)).toEqual([closing.data.id]);
+      expect((await admin.pull()).rows.closings).toHaveLength(2);
+    });
+
+    it('field case 11: restarts with the price list when a guard becomes a clerk', async () => {
+      const guard = await admin.addStaffPhone('guard');
+      const { cursor } = await guard.pull();
+      await admin.client.patch(`/staff/${guard.session.staff.uid}`, { role: 'clerk' });
+      expect(await guard.pull(cursor)).toMatchObject({
+        isRestart: true,
+        role: 'clerk',
+        rows: { products: [{ id: GRASS.id }, { id: TIMBER.id }] },
+      });
+    });
+
+    it("restarts for an unreadable cursor and for another clerk's", async () => {
+      const { cursor } = await (await admin.addStaffPhone('clerk')).pull();
+      const clerk = await admin.addStaffPhone('clerk');
+      expect((await clerk.pull(cursor)).isRestart).toBe(true);
+      expect((await clerk.pull('unreadable')).isRestart).toBe(true);
+    });
+
+    it('omits records whose creation and validity are both over 7 days ago', async () => {
+      const createdAt = getPastInstant(8);
+      const expiredTicket = admin.buildTicket({ createdAt });
+      const ticket = admin.buildTicket({ createdAt, visitDate: getBusinessDate(new Date()) });
+      const sale = admin.buildSale({ createdAt: getPastInstant(6) });
+      const billVoid = admin.buildVoid(ticket.data, createdAt);
+      await admin.push(
+        expiredTicket,
+        admin.buildScan(expiredTicket.data, createdAt),
+        ticket,
+        billVoid,
+        sale,
+      );
+
+      const { tickets, sales, voids, scans } = (await admin.pull()).rows;
+      expect([tickets, sales, voids, scans].flatMap(getIds)).toEqual([
+        ticket.data.id,
+        sale.data.id,
+        billVoid.data.id,
+      ]);
+    });
+
+    it("returns nothing of another office's", async () => {
+      const otherAdmin = await Phone.createStockedOffice(getBackend());
+      const { cursor } = await admin.pull();
+      await otherAdmin.push(otherAdmin.buildSale());
+      expect(listFilledTables((await admin.pull(cursor)).rows)).toEqual([]);
+    });
+
+    it.each([0, 2001])('refuses a limit of %d', async (limit) => {
+      const params = { limit, installationId: admin.installationId };
+      await expectError(admin.client.get('/sync/pull', { params }), 422, 'invalid_request');
+    });
+  });
+
+  describe('bill history', () => {
+    beforeEach(createStockedOffice);
+
+    async function getHistory(params: object): Promise<Rows & { nextCursor: unknown }> {
+      return (await admin.client.get('/bills', { params })).data;
+    }
+
+    it("pages through a customer's sales, newest first, with their voids", async () => {
+      const buildOldSale = (dayCount: number) =>
+        admin.buildSale({ customerId: CUSTOMER.id, createdAt: getPastInstant(dayCount) });
+      const [newest, middle, oldest] = [buildOldSale(20), buildOldSale(30), buildOldSale(40)];
+      const billVoid = admin.buildVoid(oldest.data);
+      await admin.push(middle, newest, oldest, billVoid, admin.buildSale());
+
+      const query = { customerId: CUSTOMER.id, limit: 2 };
+      const firstPage = await getHistory(query);
+      expect(firstPage).toMatchObject({
+        sales: convertToWire([newest.data, middle.data]),
+        voids: [],
+      });
+      expect(await getHistory({ ...query, before: firstPage.nextCursor })).toMatchObject({
+        sales: [{ id: oldest.data.id }],
+        tickets: [],
+        voids: [billVoid.data],
+        nextCursor: null,
+      });
+    });
+
+    it('filters by chhapan or bill id', async () => {
+      const sale = admin.buildSale({ lines: [buildTimberLine(1_000), buildTimberLine(2_000)] });
+      const ticket = admin.buildTicket();
+      await admin.push(sale, ticket, admin.buildSale());
+      expect(await getHistory({ chhapanId: CHHAPAN.id })).toMatchObject({
+        sales: [{ id: sale.data.id }],
+        tickets: [],
+      });
+      expect(await getHistory({ billId: ticket.data.id })).toMatchObject({
+        sales: [],
+        tickets: [ticket.data],
+      });
+    });
+
+    it('field case 12: puts sales at 18:14:59Z and 18:15:00Z on two dates', async () => {
+      const earlierSale = admin.buildSale({ createdAt: '2026-01-10T18:14:59.000Z' });
+      const laterSale = admin.buildSale({ createdAt: '2026-01-10T18:15:00.000Z' });
+      await admin.push(earlierSale, laterSale);
+      expect(getIds((await getHistory({ date: '2026-01-10' })).sales)).toEqual([
+        earlierSale.data.id,
+      ]);
+      expect(getIds((await getHistory({ date: '2026-01-11' })).sales)).toEqual([laterSale.data.id]);
+    });
+
+    it('is refused to a guard', async () => {
+      const guard = await admin.addStaffPhone('guard');
+      await expectError(guard.client.get('/bills'), 403, 'role_not_allowed');
+    });
+  });
+}
