@@ -28,18 +28,18 @@ export interface PullResponse {
   rows: Rows;
 }
 
-export const GRASS = factories.buildProduct();
-export const TIMBER = factories.buildTimberProduct();
-export const CHHAPAN = factories.buildChhapan();
-export const TICKET_TYPE = factories.buildTicketType();
-export const CUSTOMER = factories.buildCustomer();
+function buildCatalog() {
+  return {
+    grass: factories.buildProduct(),
+    timber: factories.buildTimberProduct(),
+    chhapan: factories.buildChhapan(),
+    ticketType: factories.buildTicketType(),
+    customer: factories.buildCustomer(),
+  };
+}
 
 export function getPastInstant(dayCount: number): string {
   return new Date(Date.now() - dayCount * MILLISECONDS_PER_DAY).toISOString();
-}
-
-export function buildTimberLine(qtyThousandths: number): SaleLine {
-  return createSaleLine({ product: TIMBER, qtyThousandths, chhapan: CHHAPAN }, null);
 }
 
 export function getIds(rows: Row[] = []): unknown[] {
@@ -54,6 +54,7 @@ export class Phone {
     private readonly backend: Backend,
     readonly session: Session,
     readonly installationId: string,
+    readonly catalog: ReturnType<typeof buildCatalog>,
   ) {
     this.client = createClient(backend, session.token);
   }
@@ -62,21 +63,22 @@ export class Phone {
     backend: Backend,
     session: Session,
     installationId = factories.createTestId(),
+    catalog = buildCatalog(),
   ): Promise<Phone> {
-    const phone = new Phone(backend, session, installationId);
+    const phone = new Phone(backend, session, installationId, catalog);
     await phone.client.post('/installations', { installationId });
     return phone;
   }
 
-  /** Returns the admin's phone of a new office that has the entities above. */
+  /** Returns the admin's phone of a new office whose `catalog` is on the server. */
   static async createStockedOffice(backend: Backend): Promise<Phone> {
     const admin = await Phone.register(backend, await createOffice(backend));
     await admin.push(
-      admin.buildCreationEdit('product', GRASS),
-      admin.buildCreationEdit('product', TIMBER),
-      admin.buildCreationEdit('chhapan', CHHAPAN),
-      admin.buildCreationEdit('ticketType', TICKET_TYPE),
-      admin.buildCreationEdit('customer', CUSTOMER),
+      admin.buildCreationEdit('product', admin.catalog.grass),
+      admin.buildCreationEdit('product', admin.catalog.timber),
+      admin.buildCreationEdit('chhapan', admin.catalog.chhapan),
+      admin.buildCreationEdit('ticketType', admin.catalog.ticketType),
+      admin.buildCreationEdit('customer', admin.catalog.customer),
     );
     return admin;
   }
@@ -86,6 +88,7 @@ export class Phone {
       this.backend,
       await addStaff(this.backend, this.session, role),
       installationId,
+      this.catalog,
     );
   }
 
@@ -105,15 +108,23 @@ export class Phone {
     return (await this.client.get<PullResponse>('/sync/pull', { params })).data;
   }
 
+  buildTimberLine(qtyThousandths: number): SaleLine {
+    const { timber: product, chhapan } = this.catalog;
+    return createSaleLine({ product, qtyThousandths, chhapan }, null);
+  }
+
   buildSale(overrides: Partial<RecordOf<'sale'>['data']> = {}): RecordOf<'sale'> {
-    const lines = [factories.buildSaleLine({ productId: GRASS.id })];
+    const lines = [factories.buildSaleLine({ productId: this.catalog.grass.id })];
     const context = this.getBillContext(overrides.createdAt);
     return { type: 'sale', data: factories.buildSale({ lines, ...overrides }, context) };
   }
 
   buildTicket(overrides: Partial<RecordOf<'ticket'>['data']> = {}): RecordOf<'ticket'> {
     const context = this.getBillContext(overrides.createdAt);
-    const data = factories.buildTicket({ typeId: TICKET_TYPE.id, ...overrides }, context);
+    const data = factories.buildTicket(
+      { typeId: this.catalog.ticketType.id, ...overrides },
+      context,
+    );
     return { type: 'ticket', data };
   }
 

@@ -5,19 +5,7 @@ import { buildPass, buildSaleLine } from '../factories';
 import { convertToWire } from '../fake-api';
 import type { Backend } from './backends';
 import { ACCOUNT_NAME, ANY_INSTANT, expectError } from './client';
-import {
-  buildTimberLine,
-  CHHAPAN,
-  CUSTOMER,
-  getIds,
-  getPastInstant,
-  GRASS,
-  Phone,
-  TICKET_TYPE,
-  TIMBER,
-  type Row,
-  type Rows,
-} from './phone';
+import { getIds, getPastInstant, Phone, type Row, type Rows } from './phone';
 
 function listFilledTables(rows: Rows): string[] {
   return Object.keys(rows)
@@ -45,7 +33,7 @@ export function describePullContract(getBackend: () => Backend): void {
 
     it('returns every record as it was pushed, with its accepted revision', async () => {
       const ticket = admin.buildTicket({ leadName: 'श्रीकृष्ण चौधरी', flatFee: 200_000 });
-      const sale = admin.buildSale({ lines: [buildTimberLine(1_130)] });
+      const sale = admin.buildSale({ lines: [admin.buildTimberLine(1_130)] });
       const records = [
         sale,
         ticket,
@@ -70,10 +58,12 @@ export function describePullContract(getBackend: () => Backend): void {
         calendarVersion: BUNDLED_CALENDAR_TABLE.version,
         rows: {
           offices: [office],
-          products: [GRASS, TIMBER].map(getExpectedEntityRow),
-          ticketTypes: [getExpectedEntityRow(TICKET_TYPE)],
-          customers: [getExpectedEntityRow(CUSTOMER)],
-          chhapans: [{ ...getExpectedEntityRow(CHHAPAN), remainingCft: 8.87, status: 'open' }],
+          products: [admin.catalog.grass, admin.catalog.timber].map(getExpectedEntityRow),
+          ticketTypes: [getExpectedEntityRow(admin.catalog.ticketType)],
+          customers: [getExpectedEntityRow(admin.catalog.customer)],
+          chhapans: [
+            { ...getExpectedEntityRow(admin.catalog.chhapan), remainingCft: 8.87, status: 'open' },
+          ],
           staff: [
             {
               uid: staff.uid,
@@ -120,13 +110,13 @@ export function describePullContract(getBackend: () => Backend): void {
       const ticket = admin.buildTicket();
       const sale = admin.buildSale({
         lines: [
-          buildTimberLine(1_000),
-          buildSaleLine({ productId: GRASS.id, qtyThousandths: 2_500 }),
+          admin.buildTimberLine(1_000),
+          buildSaleLine({ productId: admin.catalog.grass.id, qtyThousandths: 2_500 }),
         ],
-        customerId: CUSTOMER.id,
-        customerName: CUSTOMER.name,
+        customerId: admin.catalog.customer.id,
+        customerName: admin.catalog.customer.name,
       });
-      const timberSale = admin.buildSale({ lines: [buildTimberLine(1_000)] });
+      const timberSale = admin.buildSale({ lines: [admin.buildTimberLine(1_000)] });
       await admin.push(
         ticket,
         sale,
@@ -157,7 +147,7 @@ export function describePullContract(getBackend: () => Backend): void {
       expect(await guard.pull(cursor)).toMatchObject({
         isRestart: true,
         role: 'clerk',
-        rows: { products: [{ id: GRASS.id }, { id: TIMBER.id }] },
+        rows: { products: [{ id: admin.catalog.grass.id }, { id: admin.catalog.timber.id }] },
       });
     });
 
@@ -212,12 +202,15 @@ export function describePullContract(getBackend: () => Backend): void {
 
     it("pages through a customer's sales, newest first, with their voids", async () => {
       const buildOldSale = (dayCount: number) =>
-        admin.buildSale({ customerId: CUSTOMER.id, createdAt: getPastInstant(dayCount) });
+        admin.buildSale({
+          customerId: admin.catalog.customer.id,
+          createdAt: getPastInstant(dayCount),
+        });
       const [newest, middle, oldest] = [buildOldSale(20), buildOldSale(30), buildOldSale(40)];
       const billVoid = admin.buildVoid(oldest.data);
       await admin.push(middle, newest, oldest, billVoid, admin.buildSale());
 
-      const query = { customerId: CUSTOMER.id, limit: 2 };
+      const query = { customerId: admin.catalog.customer.id, limit: 2 };
       const firstPage = await getHistory(query);
       expect(firstPage).toMatchObject({
         sales: convertToWire([newest.data, middle.data]),
@@ -232,10 +225,12 @@ export function describePullContract(getBackend: () => Backend): void {
     });
 
     it('filters by chhapan or bill id', async () => {
-      const sale = admin.buildSale({ lines: [buildTimberLine(1_000), buildTimberLine(2_000)] });
+      const sale = admin.buildSale({
+        lines: [admin.buildTimberLine(1_000), admin.buildTimberLine(2_000)],
+      });
       const ticket = admin.buildTicket();
       await admin.push(sale, ticket, admin.buildSale());
-      expect(await getHistory({ chhapanId: CHHAPAN.id })).toMatchObject({
+      expect(await getHistory({ chhapanId: admin.catalog.chhapan.id })).toMatchObject({
         sales: [{ id: sale.data.id }],
         tickets: [],
       });

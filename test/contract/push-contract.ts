@@ -3,7 +3,7 @@ import { LIMITS } from '@/domain/limits';
 import { buildCustomer, buildSaleLine, createTestId } from '../factories';
 import type { Backend } from './backends';
 import { ANY_INSTANT, expectError } from './client';
-import { buildTimberLine, CHHAPAN, CUSTOMER, getIds, getPastInstant, GRASS, Phone } from './phone';
+import { getIds, getPastInstant, Phone } from './phone';
 
 const ACCEPTED = 'accepted';
 const WRONG_ROLE = 'deferred: uploader_role';
@@ -17,13 +17,17 @@ export function describePushContract(getBackend: () => Backend): void {
     });
 
     it('answers with a result and the rows that the record refers to', async () => {
-      expect(await admin.push(admin.buildSale({ customerId: CUSTOMER.id }))).toEqual({
+      expect(await admin.push(admin.buildSale({ customerId: admin.catalog.customer.id }))).toEqual({
         results: [{ status: ACCEPTED, reason: null, acceptedRevision: expect.any(Number) }],
         rows: {
           offices: [],
-          products: [{ ...GRASS, revision: expect.any(Number), createdAt: ANY_INSTANT }],
+          products: [
+            { ...admin.catalog.grass, revision: expect.any(Number), createdAt: ANY_INSTANT },
+          ],
           ticketTypes: [],
-          customers: [{ ...CUSTOMER, revision: expect.any(Number), createdAt: ANY_INSTANT }],
+          customers: [
+            { ...admin.catalog.customer, revision: expect.any(Number), createdAt: ANY_INSTANT },
+          ],
           chhapans: [],
         },
         serverTime: ANY_INSTANT,
@@ -31,7 +35,7 @@ export function describePushContract(getBackend: () => Backend): void {
     });
 
     it('field case 1: counts a sale once when it is pushed twice at once and again', async () => {
-      const sale = admin.buildSale({ lines: [buildTimberLine(4_000)] });
+      const sale = admin.buildSale({ lines: [admin.buildTimberLine(4_000)] });
       const [first, second] = await Promise.all([admin.push(sale), admin.push(sale)]);
       const retry = await admin.push(sale);
       expect([second.results, retry.results]).toEqual([first.results, first.results]);
@@ -59,7 +63,7 @@ export function describePushContract(getBackend: () => Backend): void {
 
     it('field case 6: accepts sales that oversell a chhapan', async () => {
       const sales = [8_000, 8_000].map((volume) =>
-        admin.buildSale({ lines: [buildTimberLine(volume)] }),
+        admin.buildSale({ lines: [admin.buildTimberLine(volume)] }),
       );
       const { rows } = await admin.push(...sales);
       expect(rows.chhapans).toMatchObject([{ volumeCft: 10, remainingCft: -6, status: 'closed' }]);
@@ -67,17 +71,20 @@ export function describePushContract(getBackend: () => Backend): void {
 
     it('field case 14: agrees with the phone on rounding and on an exact remainder', async () => {
       const sales = [1_130, 5_270, 3_600].map((volume) =>
-        admin.buildSale({ lines: [buildTimberLine(volume)] }),
+        admin.buildSale({ lines: [admin.buildTimberLine(volume)] }),
       );
       const { rows } = await admin.push(...sales);
       expect(rows.chhapans).toMatchObject([{ remainingCft: 0, status: 'closed' }]);
     });
 
     it('field case 23: keeps two edits of different fields, and applies each once', async () => {
-      const priceEdit = admin.buildEdit('product', GRASS.id, { unitPrice: 6_000 });
-      await admin.push(priceEdit, admin.buildEdit('product', GRASS.id, { unitPrice: 7_000 }));
+      const priceEdit = admin.buildEdit('product', admin.catalog.grass.id, { unitPrice: 6_000 });
+      await admin.push(
+        priceEdit,
+        admin.buildEdit('product', admin.catalog.grass.id, { unitPrice: 7_000 }),
+      );
       const { rows } = await admin.push(
-        admin.buildEdit('product', GRASS.id, { nameEn: 'Thatch' }),
+        admin.buildEdit('product', admin.catalog.grass.id, { nameEn: 'Thatch' }),
         priceEdit,
       );
       expect(rows.products).toMatchObject([{ nameEn: 'Thatch', unitPrice: 7_000 }]);
@@ -90,15 +97,15 @@ export function describePushContract(getBackend: () => Backend): void {
     });
 
     it("keeps the sold volume when a chhapan's volume is edited", async () => {
-      await admin.push(admin.buildSale({ lines: [buildTimberLine(4_000)] }));
+      await admin.push(admin.buildSale({ lines: [admin.buildTimberLine(4_000)] }));
       const { rows } = await admin.push(
-        admin.buildEdit('chhapan', CHHAPAN.id, { volumeCftThousandths: 12_500 }),
+        admin.buildEdit('chhapan', admin.catalog.chhapan.id, { volumeCftThousandths: 12_500 }),
       );
       expect(rows.chhapans).toMatchObject([{ volumeCft: 12.5, remainingCft: 8.5 }]);
     });
 
     it('returns the volume of a voided sale once, however many voids it has', async () => {
-      const sale = admin.buildSale({ lines: [buildTimberLine(10_000)] });
+      const sale = admin.buildSale({ lines: [admin.buildTimberLine(10_000)] });
       await admin.push(sale);
       const { rows } = await admin.push(admin.buildVoid(sale.data), admin.buildVoid(sale.data));
       expect(rows.chhapans).toMatchObject([{ remainingCft: 10, status: 'open' }]);
@@ -106,7 +113,7 @@ export function describePushContract(getBackend: () => Backend): void {
 
     it('accepts a scan and a void before their bill', async () => {
       const sale = admin.buildSale({
-        lines: [buildTimberLine(4_000), buildSaleLine({ productId: GRASS.id })],
+        lines: [admin.buildTimberLine(4_000), buildSaleLine({ productId: admin.catalog.grass.id })],
       });
       const outcomes = await admin.pushForOutcomes(
         admin.buildScan(sale.data),
@@ -117,7 +124,10 @@ export function describePushContract(getBackend: () => Backend): void {
     });
 
     it('accepts a bill whose price has changed and whose date has passed', async () => {
-      const edit = admin.buildEdit('product', GRASS.id, { unitPrice: 1, active: false });
+      const edit = admin.buildEdit('product', admin.catalog.grass.id, {
+        unitPrice: 1,
+        active: false,
+      });
       const sale = admin.buildSale({ createdAt: getPastInstant(30) });
       expect(await admin.pushForOutcomes(edit, sale)).toEqual([ACCEPTED, ACCEPTED]);
     });
@@ -129,9 +139,11 @@ export function describePushContract(getBackend: () => Backend): void {
         { type: 'refund', data: sale.data },
         admin.buildTicket({ leadName: 'x'.repeat(LIMITS.nameLength + 1) }),
         admin.buildSale({ paymentReference: '' }),
-        { ...sale, data: { ...sale.data, lines: [buildTimberLine(1_000.5)] } },
-        admin.buildSale({ lines: [{ ...buildTimberLine(1_000), unit: 'kg' }] }),
-        admin.buildEdit('product', GRASS.id, { unitPrice: LIMITS.unitPricePaisa + 1 }),
+        { ...sale, data: { ...sale.data, lines: [admin.buildTimberLine(1_000.5)] } },
+        admin.buildSale({ lines: [{ ...admin.buildTimberLine(1_000), unit: 'kg' }] }),
+        admin.buildEdit('product', admin.catalog.grass.id, {
+          unitPrice: LIMITS.unitPricePaisa + 1,
+        }),
       ];
       expect(await admin.pushForOutcomes(...records)).toEqual(
         records.map(() => 'rejected: malformed'),
@@ -202,8 +214,8 @@ export function describePushContract(getBackend: () => Backend): void {
         phone.buildScan(ticket.data),
         ticket,
         phone.buildClosing(),
-        phone.buildEdit('customer', CUSTOMER.id, { ward: '4' }),
-        phone.buildEdit('product', GRASS.id, { unitPrice: 1 }),
+        phone.buildEdit('customer', admin.catalog.customer.id, { ward: '4' }),
+        phone.buildEdit('product', admin.catalog.grass.id, { unitPrice: 1 }),
         phone.buildVoid(ticket.data),
       );
       expect(outcomes).toEqual(expected);
@@ -211,7 +223,7 @@ export function describePushContract(getBackend: () => Backend): void {
 
     it('returns no prices or customers to a guard', async () => {
       const guard = await admin.addStaffPhone('guard');
-      const { rows } = await guard.push(guard.buildSale({ customerId: CUSTOMER.id }));
+      const { rows } = await guard.push(guard.buildSale({ customerId: admin.catalog.customer.id }));
       expect(Object.values(rows).flat()).toEqual([]);
     });
 
