@@ -1,0 +1,2 @@
+export { printWithFeedback } from './print-feedback';
+export { useIssueBill } from './use-issue-bill';
