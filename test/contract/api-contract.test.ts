@@ -1,6 +1,7 @@
 /** The same expectations run against both backends, which keeps the fake faithful to the server. */
 import { describeAccountContract } from './account-contract';
 import { startFakeBackend, startRealBackend, type Backend } from './backends';
+import { describeBillHistoryContract } from './bill-history-contract';
 import { describeLiveContract } from './live-contract';
 import { describePullContract } from './pull-contract';
 import { describePushContract } from './push-contract';
@@ -21,5 +22,6 @@ describe.each([
   describeAccountContract(getBackend);
   describePushContract(getBackend);
   describePullContract(getBackend);
+  describeBillHistoryContract(getBackend);
   describeLiveContract(getBackend);
 });

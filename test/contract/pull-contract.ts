@@ -22,14 +22,12 @@ function getExpectedEntityRow(entity: object): Row {
 }
 
 export function describePullContract(getBackend: () => Backend): void {
-  let admin: Phone;
-
-  async function createStockedOffice(): Promise<void> {
-    admin = await Phone.createStockedOffice(getBackend());
-  }
-
   describe('pull', () => {
-    beforeEach(createStockedOffice);
+    let admin: Phone;
+
+    beforeEach(async () => {
+      admin = await Phone.createStockedOffice(getBackend());
+    });
 
     it('returns every record as it was pushed, with its accepted revision', async () => {
       const ticket = admin.buildTicket({ leadName: 'श्रीकृष्ण चौधरी', flatFee: 200_000 });
@@ -190,69 +188,6 @@ export function describePullContract(getBackend: () => Backend): void {
     it.each([0, 2001])('refuses a limit of %d', async (limit) => {
       const params = { limit, installationId: admin.installationId };
       await expectError(admin.client.get('/sync/pull', { params }), 422, 'invalid_request');
-    });
-  });
-
-  describe('bill history', () => {
-    beforeEach(createStockedOffice);
-
-    async function getHistory(params: object): Promise<Rows & { nextCursor: unknown }> {
-      return (await admin.client.get('/bills', { params })).data;
-    }
-
-    it("pages through a customer's sales, newest first, with their voids", async () => {
-      const buildOldSale = (dayCount: number) =>
-        admin.buildSale({
-          customerId: admin.catalog.customer.id,
-          createdAt: getPastInstant(dayCount),
-        });
-      const [newest, middle, oldest] = [buildOldSale(20), buildOldSale(30), buildOldSale(40)];
-      const billVoid = admin.buildVoid(oldest.data);
-      await admin.push(middle, newest, oldest, billVoid, admin.buildSale());
-
-      const query = { customerId: admin.catalog.customer.id, limit: 2 };
-      const firstPage = await getHistory(query);
-      expect(firstPage).toMatchObject({
-        sales: convertToWire([newest.data, middle.data]),
-        voids: [],
-      });
-      expect(await getHistory({ ...query, before: firstPage.nextCursor })).toMatchObject({
-        sales: [{ id: oldest.data.id }],
-        tickets: [],
-        voids: [billVoid.data],
-        nextCursor: null,
-      });
-    });
-
-    it('filters by chhapan or bill id', async () => {
-      const sale = admin.buildSale({
-        lines: [admin.buildTimberLine(1_000), admin.buildTimberLine(2_000)],
-      });
-      const ticket = admin.buildTicket();
-      await admin.push(sale, ticket, admin.buildSale());
-      expect(await getHistory({ chhapanId: admin.catalog.chhapan.id })).toMatchObject({
-        sales: [{ id: sale.data.id }],
-        tickets: [],
-      });
-      expect(await getHistory({ billId: ticket.data.id })).toMatchObject({
-        sales: [],
-        tickets: [ticket.data],
-      });
-    });
-
-    it('field case 12: puts sales at 18:14:59Z and 18:15:00Z on two dates', async () => {
-      const earlierSale = admin.buildSale({ createdAt: '2026-01-10T18:14:59.000Z' });
-      const laterSale = admin.buildSale({ createdAt: '2026-01-10T18:15:00.000Z' });
-      await admin.push(earlierSale, laterSale);
-      expect(getIds((await getHistory({ date: '2026-01-10' })).sales)).toEqual([
-        earlierSale.data.id,
-      ]);
-      expect(getIds((await getHistory({ date: '2026-01-11' })).sales)).toEqual([laterSale.data.id]);
-    });
-
-    it('is refused to a guard', async () => {
-      const guard = await admin.addStaffPhone('guard');
-      await expectError(guard.client.get('/bills'), 403, 'role_not_allowed');
     });
   });
 }
