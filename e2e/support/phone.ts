@@ -49,7 +49,7 @@ export class Phone {
 
   /** Signs in from the sign-in screen, through the test login chooser. */
   async signIn(email: string): Promise<void> {
-    await this.getButton(/Google|गुगल/).click();
+    await this.getButton(this.t('auth.signIn.google')).click();
     await this.page.getByLabel('Another e-mail').fill(email);
     await this.getButton('Use this e-mail').click();
   }
