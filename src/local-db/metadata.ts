@@ -17,6 +17,8 @@ export interface MetadataValues {
   logo: { version: string; pngBase64: string };
   /** The bill most recently saved on this phone, and whether its receipt has been shown. */
   lastBill: { id: string; isShown: boolean };
+  /** The admin closed the setup checklist on this phone. */
+  isSetupDismissed: boolean;
 }
 
 /** Single values that belong to the office on this phone. */

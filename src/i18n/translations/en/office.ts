@@ -1,1 +1,38 @@
-export const office = {} as const;
+export const office = {
+  setup: {
+    title: 'Get your counter ready',
+    progress: '{{doneCount}} of {{stepCount}} done',
+    dismiss: 'Hide the setup steps',
+    prices: { title: 'Add prices', hint: 'Products and tickets you sell' },
+    printer: { title: 'Pair a printer', hint: 'Bluetooth or Sunmi' },
+    staff: { title: 'Invite staff', hint: 'Clerks and guards' },
+  },
+  profile: {
+    title: 'Office profile',
+    preview: 'Top of every bill',
+    name: 'Office name',
+    address: 'Address',
+    phone: 'Phone',
+    pan: 'PAN',
+    code: 'Office code: {{code}}',
+    codeHint: 'It starts every bill number and cannot be changed.',
+    saved: 'Office profile saved',
+  },
+  logo: {
+    add: 'Add logo',
+    change: 'Change logo',
+    remove: 'Remove logo',
+    hint: 'PNG, JPEG or WebP, up to {{megabytes}} MB. It prints in black and white.',
+    notDownloaded: 'The logo reaches this phone at the next sync.',
+    removeTitle: 'Remove the logo?',
+    removeMessage: 'Bills will print without it on every phone.',
+    uploaded: 'Logo saved',
+    removed: 'Logo removed',
+    errors: {
+      offline: 'Changing the logo needs the internet. Connect and try again.',
+      fileTooLarge: 'This file is over {{megabytes}} MB. Choose a smaller one.',
+      imageTooLarge: 'This picture is too big. Crop or shrink it and try again.',
+      invalidImage: 'This file is not a picture we can read. Choose a PNG, JPEG or WebP.',
+    },
+  },
+} as const;

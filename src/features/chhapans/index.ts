@@ -1,0 +1,1 @@
+export { ChhapanPickerSheet } from './ChhapanPickerSheet';
