@@ -177,7 +177,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   leftColumn: { maxWidth: '100%' },
   rightColumn: { maxWidth: '100%', flexGrow: 1 },
-  logo: { width: '100%', height: LOGO_HEIGHT, marginBottom: spacing.sm },
+  logo: { width: '100%', height: LOGO_HEIGHT },
   stamp: {
     marginVertical: spacing.sm,
     padding: spacing.xs,

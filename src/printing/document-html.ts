@@ -19,11 +19,11 @@ p, .row, .stamp, .signature, svg { page-break-inside: avoid; }
 .row p { max-width: 100%; }
 .row p + p { flex: 1 0 auto; box-sizing: border-box; padding-left: 4mm; text-align: right; }
 hr { margin: 2mm 0; border: 0; border-top: 1px dashed #000; }
-img { display: block; max-width: 100%; max-height: 28mm; margin: 0 auto 2mm; }
+img { display: block; max-width: 100%; max-height: 28mm; margin: 0 auto; }
 svg { display: block; width: 62mm; height: 62mm; margin: 0 auto; }
 .stamp { margin: 2mm 0; padding: 1mm 2mm; border: 2px solid #000; }
 .signature { margin: 16mm 10mm 0; border-top: 1px solid #000; }
-.spacer { height: 3mm; }`;
+.spacer { height: 2mm; }`;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

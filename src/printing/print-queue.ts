@@ -42,9 +42,9 @@ export class PrintQueue {
 
   constructor(private readonly options: PrintQueueOptions) {}
 
-  /** Loads the fonts ahead of the first bill. After a failure, the next job loads them again. */
+  /** Loads the fonts and fills the glyph caches. After a failure, the next job loads them again. */
   async preload(): Promise<void> {
-    await this.getRasterizer().catch(() => undefined);
+    await this.createTestJob().catch(() => undefined);
   }
 
   /** The first print and Retry. Prints the original only if none of it can be on paper. */

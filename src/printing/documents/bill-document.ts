@@ -101,7 +101,7 @@ export function createBillDocument(bill: Bill, options: BillDocumentOptions): Pa
   const locale = createPaperLocale(settings, calendarTable);
   const lineBlocks =
     bill.type === 'sale'
-      ? bill.lines.flatMap((line) => createSaleLineBlocks(line, locale))
+      ? createSaleLineBlocks(bill.lines, locale)
       : createTicketLineBlocks(bill, locale);
   return {
     title: bill.billNo,

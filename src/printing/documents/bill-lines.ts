@@ -6,7 +6,7 @@ import { getPartySize, getTicketBands } from '@/domain/ticket';
 import type { PaperBlock } from '../paper-document';
 import type { PaperLocale } from './paper-locale';
 
-export function createSaleLineBlocks(line: SaleLine, locale: PaperLocale): PaperBlock[] {
+function createLineBlocks(line: SaleLine, locale: PaperLocale): PaperBlock[] {
   const { t, formatter } = locale;
   const quantity = formatter.formatQuantity(line.qtyThousandths, line.unit);
   const unitPrice = formatter.formatAmount(line.unitPrice);
@@ -27,6 +27,13 @@ export function createSaleLineBlocks(line: SaleLine, locale: PaperLocale): Paper
   ];
   if (notes.length > 0) blocks.push({ type: 'text', text: notes.join(' · '), size: 'small' });
   return blocks;
+}
+
+export function createSaleLineBlocks(lines: SaleLine[], locale: PaperLocale): PaperBlock[] {
+  return lines.flatMap((line, index): PaperBlock[] => {
+    const blocks = createLineBlocks(line, locale);
+    return index === 0 ? blocks : [{ type: 'spacer' }, ...blocks];
+  });
 }
 
 export function createTicketLineBlocks(ticket: Ticket, locale: PaperLocale): PaperBlock[] {

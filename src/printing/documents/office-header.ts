@@ -19,7 +19,7 @@ export function createOfficeHeader(
     pan && `${t('paper.office.pan')}\u00a0${pan}`,
   ].filter(Boolean);
 
-  const blocks: PaperBlock[] = logo ? [{ type: 'logo', png: logo }] : [];
+  const blocks: PaperBlock[] = logo ? [{ type: 'logo', png: logo }, { type: 'spacer' }] : [];
   blocks.push({ type: 'text', text: name, size, isBold: true, align: 'center' });
   if (address) blocks.push({ type: 'text', text: address, align: 'center' });
   if (contacts.length > 0) {

@@ -4,7 +4,7 @@ import type { RasterizerResources } from '@/services/rasterizer-resources';
 
 import type { PaperAlignment, PaperTextSize, PaperTextStyle } from '../paper-document';
 
-const FONT_SIZE_DOTS: Record<PaperTextSize, number> = { small: 18, body: 22, large: 27, title: 32 };
+const FONT_SIZE_DOTS: Record<PaperTextSize, number> = { small: 18, body: 22, large: 25, title: 32 };
 const LINE_HEIGHT_RATIO = 1.36;
 const REGULAR_FAMILY = 'PaperRegular';
 const BOLD_FAMILY = 'PaperBold';
