@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeProvider } from '@/design-system';
 import { BUNDLED_CALENDAR_TABLE } from '@/domain/bikram-sambat';
+import { detectBuiltInPrinter } from '@/features/printers';
 import { type AppContainer, AppContext, useServices, useSettings } from '@/store/app-context';
 
 import { LocaleProvider } from './LocaleProvider';
@@ -15,6 +16,8 @@ interface AppProvidersProps {
 
 export function AppProviders({ app, children }: AppProvidersProps): ReactElement {
   useEffect(() => void app.sessionStore.getState().restoreSession(), [app]);
+  // A failed detection runs again at the next launch.
+  useEffect(() => void detectBuiltInPrinter(app).catch(() => undefined), [app]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <AppContext value={app}>

@@ -1,0 +1,1 @@
+export { PairPrinterScreen as default } from '@/features/printers';
