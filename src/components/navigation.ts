@@ -2,13 +2,24 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
-import { useTranslation } from '@/i18n';
+import { type Translator, useTranslation } from '@/i18n';
 import { requestConfirmation } from '@/store/confirmation.store';
 
 /** Goes Home when a link opened the screen and there is nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Resolves with true when the user agrees to discard a filled form. */
+export function confirmDiscard(t: Translator): Promise<boolean> {
+  return requestConfirmation({
+    title: t('common.discardChanges.title'),
+    message: t('common.discardChanges.message'),
+    confirmLabel: t('common.actions.discard'),
+    cancelLabel: t('common.actions.keepEditing'),
+    isDestructive: true,
+  });
 }
 
 /**
@@ -25,13 +36,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       navigation.dispatch(data.action);
       return;
     }
-    void requestConfirmation({
-      title: t('common.discardChanges.title'),
-      message: t('common.discardChanges.message'),
-      confirmLabel: t('common.actions.discard'),
-      cancelLabel: t('common.actions.keepEditing'),
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard(t).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
   return useCallback(() => {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme';
@@ -11,6 +11,8 @@ interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rende
   renderRow: (item: Item) => ReactElement;
   /** Consecutive items with the same title share a card under that title. */
   getSectionTitle?: (item: Item) => string;
+  /** The list scrolls to its top when this changes, as a search query does. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list in the look of `ListGroup`, for a `Screen` or `Sheet` with `body="list"`. */
@@ -18,9 +20,15 @@ export function CardList<Item>({
   data,
   renderRow,
   getSectionTitle,
+  scrollResetKey,
   ...props
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const sectionTitle = getSectionTitle?.(item);
@@ -43,6 +51,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Search results and new records must appear at the top instead of above the viewport.

@@ -1,1 +1,47 @@
-export const customers = {} as const;
+export const customers = {
+  title: 'Customers',
+  search: 'Name, phone or member no.',
+  add: 'Add customer',
+  import: 'Import members',
+  member: 'Member',
+  nonMember: 'Not a member',
+  memberWithNumber: 'Member {{memberNo}}',
+  wardWithNumber: 'Ward {{ward}}',
+  noResults: 'Try the phone or member number, or add a new customer.',
+  empty: {
+    title: 'No customers yet',
+    message: 'Add a customer to put their name on bills and see what they bought.',
+    adminMessage: 'Add them one by one, or import your member register from Excel.',
+  },
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    memberOfCfug: 'Member of the user group',
+    memberNo: 'Member no.',
+    ward: 'Ward',
+    address: 'Address',
+  },
+  form: {
+    addTitle: 'New customer',
+    editTitle: 'Edit customer',
+    memberHint: 'Members pay the member price.',
+    save: 'Save customer',
+    saved: '{{name}} saved',
+  },
+  duplicate: {
+    title: 'Already in the list?',
+    message: 'If this is the same person, tap the name.',
+    causes: { memberNo: 'Same member no.', phone: 'Same phone', name: 'Same name' },
+    saveAnyway: 'Different person, save',
+    back: 'Back to the form',
+  },
+  picker: {
+    title: 'Choose a customer',
+    none: 'No customer',
+    empty: 'Add one now, or close this to sell without a name.',
+  },
+  detail: {
+    title: 'Customer',
+    noSales: 'Choose this customer on the Sell screen and their bills show here.',
+  },
+} as const;

@@ -1,0 +1,137 @@
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+
+import { goBack } from '@/components/navigation';
+import { StandardStateView } from '@/components/StandardStateView';
+import {
+  ChipGroup,
+  IconButton,
+  Screen,
+  SearchField,
+  SectionHeader,
+  StateView,
+} from '@/design-system';
+import { parseBillNumber } from '@/domain/bill-number';
+import { addDaysToDate } from '@/domain/business-date';
+import { normalizeSearchText } from '@/domain/text';
+import { useFormatter, useTranslation } from '@/i18n';
+import type { LocalDatabase } from '@/local-db/local-database';
+import { RETENTION_DAYS } from '@/local-db/prune';
+import { useServices } from '@/store/app-context';
+import { useDatabaseQuery } from '@/store/database-hooks';
+import { useToday } from '@/store/time-hooks';
+
+import { createBillMatcher } from './bill-search';
+import { BillList } from './BillList';
+import { BILL_FILTERS, type BillFilter, filterBills } from './listed-bills';
+import { RECENT_PERIOD, usePeriodBills } from './use-period-bills';
+
+export function BillsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDualDate, formatRelativeDate } = useFormatter();
+  const { datePicker } = useServices();
+  const today = useToday();
+  const [chosenPeriod, setChosenPeriod] = useState(today);
+  const [filter, setFilter] = useState<BillFilter>('all');
+  const [queryText, setQueryText] = useState('');
+  const query = normalizeSearchText(useDeferredValue(queryText));
+
+  // A whole bill number names its own day.
+  const period = parseBillNumber(query.toUpperCase())?.businessDate ?? chosenPeriod;
+  const isRecent = period === RECENT_PERIOD;
+  const { periodBills, history } = usePeriodBills(period);
+  const filteredBills = useDatabaseQuery(
+    ['voids', 'outbox'],
+    useCallback(
+      (database: LocalDatabase) => filterBills(database, periodBills, filter),
+      [periodBills, filter],
+    ),
+  );
+  const listedBills = useMemo(() => {
+    const matchesQuery = createBillMatcher(query);
+    return filteredBills.filter(({ bill }) => matchesQuery(bill));
+  }, [filteredBills, query]);
+
+  async function pickDay(): Promise<void> {
+    const date = await datePicker.pickDate({ date: isRecent ? today : period, maximumDate: today });
+    if (date !== null) setChosenPeriod(date);
+  }
+
+  const recentLabel = t('bills.recent', { dayCount: RETENTION_DAYS });
+  const showRecentAction =
+    period === chosenPeriod && !isRecent
+      ? {
+          label: t('bills.showRecent', { dayCount: RETENTION_DAYS }),
+          onPress: () => setChosenPeriod(RECENT_PERIOD),
+        }
+      : undefined;
+
+  const header = (
+    <>
+      <ChipGroup
+        label={t('bills.day')}
+        value={period}
+        onChange={setChosenPeriod}
+        options={[
+          { value: today, label: t('common.days.today') },
+          { value: addDaysToDate(today, -1), label: t('common.days.yesterday') },
+          { value: RECENT_PERIOD, label: recentLabel },
+        ]}
+      />
+      <ChipGroup
+        label={t('bills.filter')}
+        layout="scroll"
+        value={filter}
+        onChange={setFilter}
+        options={BILL_FILTERS.map((value) => ({ value, label: t(`bills.filters.${value}`) }))}
+      />
+      {!isRecent && listedBills.length > 0 && (
+        <SectionHeader
+          title={formatRelativeDate(period, today)}
+          detail={t('common.counts.bills', { count: listedBills.length })}
+        />
+      )}
+    </>
+  );
+
+  const emptyState =
+    query === '' ? (
+      <StateView
+        icon={filter === 'all' ? 'receipt-text-outline' : 'receipt-text-check-outline'}
+        title={t(`bills.empty.${filter}`)}
+        message={filter === 'all' ? t('bills.empty.message') : undefined}
+        action={showRecentAction}
+      />
+    ) : (
+      <StandardStateView
+        state="noResults"
+        message={t('bills.noResults')}
+        action={showRecentAction}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('bills.title')}
+      subtitle={isRecent ? recentLabel : formatDualDate(period)}
+      onBack={goBack}
+      actions={
+        <IconButton
+          icon="calendar-month"
+          label={t('bills.pickDay')}
+          onPress={() => void pickDay()}
+        />
+      }
+      body="list"
+    >
+      <SearchField label={t('bills.search')} value={queryText} onChangeText={setQueryText} />
+      <BillList
+        listedBills={listedBills}
+        history={history}
+        hasDayTitles={isRecent}
+        header={header}
+        scrollResetKey={`${period}/${query}`}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { BillHistoryList } from './BillHistoryList';
+export { BillRow } from './BillRow';
+export { BillsScreen } from './BillsScreen';
+export { VoidBillSheet } from './VoidBillSheet';
