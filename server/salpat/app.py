@@ -1,5 +1,6 @@
 """Connects the API to its database and external services."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -41,6 +42,8 @@ def create_app(
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(context, mailer)
         scheduler.start()
+        # A large push triggers a full collection, which would traverse every imported module.
+        gc.freeze()
         async with revision_listener.run_in_background():
             yield
         scheduler.shutdown()

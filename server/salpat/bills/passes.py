@@ -28,7 +28,9 @@ class TicketPass(Party, LocalizedName, PassBase):
     vehicle_no: str | None
 
 
-class PurjiPassLine(LocalizedName):
+class PurjiPassLine(ApiModel):
+    name_en: str
+    name_ne: str
     unit: Unit
     qty: DecimalNumber
 

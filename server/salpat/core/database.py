@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 
+from pydantic_core import to_json
 from sqlalchemy import URL, Engine, Enum, create_engine, make_url
 from sqlmodel import Session
 
@@ -23,6 +24,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_serializer=to_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
     )
 

@@ -4,6 +4,7 @@ import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -88,6 +89,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable", exc_info=error)

@@ -11,7 +11,7 @@ from salpat.customers.models import Customer
 from salpat.edits.models import EditEntry
 from salpat.edits.schemas import EditBase
 from salpat.offices.models import Office
-from salpat.records.bulk import find_foreign_ids, insert_rows, load_by_ids
+from salpat.records.bulk import find_foreign_ids, insert_rows, load_by_ids, select_column_values
 from salpat.records.models import Entity, EntityType
 from salpat.records.schemas import EntityKey
 
@@ -71,9 +71,8 @@ def apply_edit(session: Session, entities: EntitiesByKey, edit: EditBase, revisi
 
 def insert_edits(session: Session, edits_by_revision: Mapping[int, EditBase]) -> None:
     rows = [
-        edit.model_dump(by_alias=False)
-        | edit.model_dump(mode="json", include={"changes"})
-        | {"revision": revision}
+        select_column_values(EditEntry, edit)
+        | {"changes": edit.model_dump(mode="json")["changes"], "revision": revision}
         for revision, edit in edits_by_revision.items()
     ]
     insert_rows(session, EditEntry, rows)

@@ -1,12 +1,16 @@
 """Statements that read or write many rows of one office at once."""
 
 from collections.abc import Collection, Sequence
-from typing import Any, TypeVar
+from functools import cache
+from operator import itemgetter
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
+import psycopg
+from psycopg import sql
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, insert, literal
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, make_url
+from sqlalchemy.orm import Mapped, class_mapper
 from sqlmodel import Session, SQLModel, col, select
 
 from salpat.records.models import OfficeScoped
@@ -22,15 +26,37 @@ def is_any_of(column: Mapped[Any], ids: Collection[UUID]) -> ColumnElement[bool]
     return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
+@cache
+def get_column_types(model: type[SQLModel]) -> dict[str, str]:
+    """Return each column's PostgreSQL type name, without its length or precision."""
+    dialect = make_url("postgresql+psycopg://").get_dialect()()
+    return {
+        column.name: column.type.compile(dialect).partition("(")[0].lower()
+        for column in class_mapper(model).columns
+    }
+
+
 def select_column_values(model: type[SQLModel], source: BaseModel) -> RowValues:
     """Return the fields of `source` for which `model` has a column of the same name."""
-    column_names = model.model_fields
-    return {name: value for name, value in vars(source).items() if name in column_names}
+    column_types = get_column_types(model)
+    return {name: value for name, value in vars(source).items() if name in column_types}
 
 
 def insert_rows(session: Session, model: type[SQLModel], rows: Sequence[RowValues]) -> None:
-    if rows:
-        session.connection().execute(insert(model), rows)
+    """Insert `rows` with COPY, in the session's transaction. Each row must have every column."""
+    if not rows:
+        return
+    column_types = get_column_types(model)
+    get_values = itemgetter(*column_types)
+    statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT BINARY)").format(
+        sql.Identifier(str(model.__tablename__)),
+        sql.SQL(", ").join(map(sql.Identifier, column_types)),
+    )
+    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        copy.set_types(list(column_types.values()))
+        for row in rows:
+            copy.write_row(get_values(row))
 
 
 def load_by_ids(

@@ -19,8 +19,8 @@ PULL_WINDOW = timedelta(days=7)
 
 def pull_page(
     session: Session, staff: Staff, query: PullQuery, renewed_token: str | None, now: datetime
-) -> str:
-    """Return a `PullResponse` as JSON text. `session` must have no open transaction."""
+) -> bytes:
+    """Return a `PullResponse` as JSON. `session` must have no open transaction."""
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     office = session.get_one(Office, staff.office_id)
     since = parse_cursor(office, staff, query.since)
@@ -44,10 +44,12 @@ def pull_page(
     return serialize_page(metadata, page)
 
 
-def serialize_page(metadata: PullMetadata, changes: Iterable[Change]) -> str:
+def serialize_page(metadata: PullMetadata, changes: Iterable[Change]) -> bytes:
     """Concatenate the rows' JSON, which is several times faster than parsing it into models."""
-    tables: dict[str, list[str]] = {to_camel(name): [] for name in PullRows.model_fields}
+    tables: dict[str, list[bytes]] = {to_camel(name): [] for name in PullRows.model_fields}
     for change in changes:
-        tables[change.table].append(change.row_json)
-    rows_json = ",".join(f'"{table}":[{",".join(rows)}]' for table, rows in tables.items())
-    return f'{metadata.model_dump_json().removesuffix("}")},"rows":{{{rows_json}}}}}'
+        tables[change.table].append(change.row_json.encode())
+    rows_json = b",".join(
+        b'"%b":[%b]' % (table.encode(), b",".join(rows)) for table, rows in tables.items()
+    )
+    return b'%b,"rows":{%b}}' % (metadata.model_dump_json().encode().removesuffix(b"}"), rows_json)

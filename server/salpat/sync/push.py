@@ -15,7 +15,6 @@ from salpat.edits.service import (
     EntitiesByKey,
     find_foreign_entity_ids,
     load_entities,
-    select_ids,
 )
 from salpat.installations.service import get_signed_in_staff_uids
 from salpat.offices.revisions import lock_office
@@ -72,9 +71,7 @@ def push_batch(
 
     store_new_records(session, admission, entities, installation_id, now)
     store_reprints(session, admission, stored_records)
-    volume_records = [r for r in admission.new_records.values() if isinstance(r, Sale | BillVoid)]
-    changed_keys = collect_entity_keys(session, office.id, volume_records)
-    update_sold_volumes(session, office.id, select_ids(changed_keys, EntityType.CHHAPAN))
+    update_sold_volumes(session, office.id, collect_chhapan_ids(session, admission))
     session.commit()
 
     return PushResponse(
@@ -105,6 +102,15 @@ def collect_entity_keys(
     keys = {key for record in records for key in record.get_entity_keys()}
     chhapan_ids = get_sale_chhapan_ids(session, office_id, collect_voided_bill_ids(records))
     return keys | {EntityKey(EntityType.CHHAPAN, chhapan_id) for chhapan_id in chhapan_ids}
+
+
+def collect_chhapan_ids(session: Session, admission: Admission) -> set[UUID]:
+    """Return the chhapans whose sold volume the batch's new sales and voids change."""
+    records = admission.new_records.values()
+    lines = [line for record in records if isinstance(record, Sale) for line in record.lines]
+    voided_bill_ids = collect_voided_bill_ids(records)
+    chhapan_ids = get_sale_chhapan_ids(session, admission.uploader.office_id, voided_bill_ids)
+    return chhapan_ids | {line.chhapan_id for line in lines if line.chhapan_id}
 
 
 def find_foreign_bill_ids(

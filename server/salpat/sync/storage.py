@@ -54,7 +54,6 @@ def store_new_records(
 
 
 def create_log_row(record: Record, document: Document, revision: int) -> RowValues:
-    guard_pass = create_pass(record) if isinstance(record, Bill) else None
     return {
         "id": record.id,
         "office_id": record.office_id,
@@ -63,7 +62,7 @@ def create_log_row(record: Record, document: Document, revision: int) -> RowValu
         "retention_date": record.get_retention_date(),
         "author_uid": record.get_author_uid(),
         "document": document,
-        "pass_document": guard_pass.model_dump(mode="json") if guard_pass else None,
+        "pass_document": create_pass(record) if isinstance(record, Bill) else None,
     }
 
 
