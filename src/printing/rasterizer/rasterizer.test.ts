@@ -53,8 +53,10 @@ function mapDots(source: Bitmap, isBlack: (x: number, y: number) => boolean): Bi
 function blurBitmap(paper: Bitmap): Bitmap {
   return mapDots(paper, (x, y) => {
     let blackCount = 0;
-    for (let offset = 0; offset < 25; offset++) {
-      if (isDotBlack(paper, x - 2 + (offset % 5), y - 2 + Math.floor(offset / 5))) blackCount++;
+    for (let row = y - 2; row <= y + 2; row++) {
+      for (let column = x - 2; column <= x + 2; column++) {
+        if (isDotBlack(paper, column, row)) blackCount++;
+      }
     }
     return blackCount >= 10;
   });
