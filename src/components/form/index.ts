@@ -6,6 +6,8 @@ export {
   FormSwitchRow,
   FormTextField,
 } from './FormFields';
+export { FormScreen } from './FormScreen';
+export { removeGrouping } from './input-text';
 export {
   createAmountSchema,
   createCountSchema,
@@ -15,5 +17,6 @@ export {
   createQuantitySchema,
   createTextSchema,
 } from './schemas';
+export { useEntityForm } from './use-entity-form';
 export { useSchemaForm } from './use-schema-form';
 export { createValidationMessage, useValidationText } from './validation-message';

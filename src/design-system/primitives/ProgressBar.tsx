@@ -10,9 +10,16 @@ interface ProgressBarProps {
   label?: string;
   /** A theme colour value, such as `kindColors[kind].foreground`. */
   color?: string;
+  /** Replaces the border colour behind the bar, for use on a `HeroCard`. */
+  trackColor?: string;
 }
 
-export function ProgressBar({ fraction, label, color }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  fraction,
+  label,
+  color,
+  trackColor,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.min(Math.max(fraction || 0, 0), 1) * 100;
@@ -25,7 +32,7 @@ export function ProgressBar({ fraction, label, color }: ProgressBarProps): React
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={styles.track}
+      style={[styles.track, { backgroundColor: trackColor ?? colors.border }]}
     >
       <View
         style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? colors.primary }]}
@@ -34,11 +41,10 @@ export function ProgressBar({ fraction, label, color }: ProgressBarProps): React
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ radii }) => ({
   track: {
     height: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
     overflow: 'hidden',
   },
   bar: { height: '100%', borderRadius: radii.pill },

@@ -1,9 +1,10 @@
 import type { Chhapan } from '@/domain/catalog';
 import { isChhapanOpen } from '@/domain/chhapan';
+import { LIMITS } from '@/domain/limits';
 import { findSpecies } from '@/domain/species';
 import { normalizeSearchText } from '@/domain/text';
 
-export const CHHAPAN_FILTERS = ['open', 'closed', 'all'] as const;
+export const CHHAPAN_FILTERS = ['all', 'open', 'closed'] as const;
 export type ChhapanFilter = (typeof CHHAPAN_FILTERS)[number];
 
 export type ChhapanStatus = 'open' | 'soldOut' | 'oversold' | 'retired';
@@ -24,13 +25,25 @@ function createMarkKey(markNo: string): string {
   return normalizeSearchText(markNo).replace(/[ -]/g, '');
 }
 
-/** Orders by mark number, with `S-9` before `S-10`. */
+const STATUS_RANKS: Record<ChhapanStatus, number> = {
+  oversold: 0,
+  open: 1,
+  soldOut: 2,
+  retired: 2,
+};
+
+/** Pads the numbers in the mark, so that `S-9` sorts before `S-10`. */
+function createSortKey(chhapan: Chhapan): string {
+  const markKey = createMarkKey(chhapan.markNo).replace(/\d+/g, (digits) =>
+    digits.padStart(LIMITS.shortTextLength, '0'),
+  );
+  return `${STATUS_RANKS[getChhapanStatus(chhapan)]}${markKey}`;
+}
+
+/** Orders oversold chhapans first, then open ones, then the rest; each group by mark number. */
 export function sortChhapans(chhapans: readonly Chhapan[]): Chhapan[] {
   return chhapans
-    .map((chhapan) => ({
-      chhapan,
-      key: createMarkKey(chhapan.markNo).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
-    }))
+    .map((chhapan) => ({ chhapan, key: createSortKey(chhapan) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ chhapan }) => chhapan);
 }

@@ -1,1 +1,2 @@
+export { OfficeProfileScreen } from './OfficeProfileScreen';
 export { SetupChecklist } from './SetupChecklist';

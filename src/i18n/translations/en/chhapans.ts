@@ -3,7 +3,6 @@ export const chhapans = {
   search: 'Mark no. or species',
   add: 'Add chhapan',
   volumeLeft: '{{volume}} left',
-  volumeMarked: 'of {{volume}} marked',
   filters: { label: 'Show', open: 'Open', closed: 'Closed', all: 'All' },
   status: {
     open: 'Open',
@@ -30,8 +29,6 @@ export const chhapans = {
     oversoldMessage:
       'More was billed than is marked, as can happen on phones that sell offline. The bills stand until an admin voids one or corrects the volume.',
     retiredMessage: 'Retired on {{date}}. Nothing can be sold from it.',
-    sales: 'Sales from this chhapan',
-    noSales: 'Nothing sold yet',
     noSalesMessage: 'Timber bills that use this mark appear here.',
   },
   retire: {
@@ -40,7 +37,12 @@ export const chhapans = {
     message: 'No more timber can be sold from it. Its bills stay, and you can restore it later.',
     done: 'Chhapan retired',
   },
-  restore: { action: 'Restore', done: 'Chhapan restored' },
+  restore: {
+    action: 'Restore',
+    title: 'Restore {{markNo}}?',
+    message: 'Whatever remains in it can be sold again.',
+    done: 'Chhapan restored',
+  },
   form: {
     newTitle: 'New chhapan',
     editTitle: 'Edit chhapan',

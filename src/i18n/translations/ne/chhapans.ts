@@ -6,7 +6,6 @@ export const chhapans: Translation<typeof english> = {
   search: 'छपान नं. वा प्रजाति',
   add: 'छपान थप्नुहोस्',
   volumeLeft: '{{volume}} बाँकी',
-  volumeMarked: 'जम्मा {{volume}}',
   filters: { label: 'देखाउने', open: 'खुला', closed: 'बन्द', all: 'सबै' },
   status: {
     open: 'खुला',
@@ -33,17 +32,20 @@ export const chhapans: Translation<typeof english> = {
     oversoldMessage:
       'छपानभन्दा बढीको बिल काटिएको छ। इन्टरनेट नभएका फोनबाट बेच्दा यस्तो हुन सक्छ। एडमिनले बिल रद्द नगरेसम्म वा परिमाण नसच्याएसम्म बिल कायम रहन्छन्।',
     retiredMessage: '{{date}} मा बन्द गरिएको। यसबाट बिक्री गर्न मिल्दैन।',
-    sales: 'यो छपानबाट भएको बिक्री',
-    noSales: 'बिक्री भएको छैन',
     noSalesMessage: 'यो छपानबाट काटिएका काठका बिल यहाँ देखिन्छन्।',
   },
   retire: {
-    action: 'छपान बन्द गर्नुहोस्',
+    action: 'बन्द गर्ने',
     title: '{{markNo}} बन्द गर्ने?',
     message: 'यसबाट थप काठ बेच्न मिल्दैन। पुराना बिल रहन्छन्, र पछि फेरि खोल्न सकिन्छ।',
     done: 'छपान बन्द भयो',
   },
-  restore: { action: 'फेरि खोल्नुहोस्', done: 'छपान फेरि खुल्यो' },
+  restore: {
+    action: 'फेरि खोल्ने',
+    title: '{{markNo}} फेरि खोल्ने?',
+    message: 'यसमा बाँकी काठ फेरि बेच्न मिल्छ।',
+    done: 'छपान फेरि खुल्यो',
+  },
   form: {
     newTitle: 'नयाँ छपान',
     editTitle: 'छपान सच्याउनुहोस्',

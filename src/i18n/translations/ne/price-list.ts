@@ -1,4 +1,52 @@
 import type { priceList as english } from '../en/price-list';
 import type { Translation } from '../translation';
 
-export const priceList: Translation<typeof english> = {};
+export const priceList: Translation<typeof english> = {
+  title: 'दररेट',
+  emptyMessage: 'तलबाट एउटा छानेर दर लेख्नुहोस्।',
+  starters: 'छिटो थप्नुहोस्',
+  inactive: 'बिक्रीमा छैन',
+  saved: 'दररेट सेभ भयो',
+  form: {
+    kind: 'किसिम: {{kind}}',
+    nameNe: 'नेपालीमा नाम',
+    nameEn: 'अङ्ग्रेजीमा नाम',
+    active: 'बिक्रीमा छ',
+    activeHint: 'बन्द गरे काउन्टरमा देखिँदैन',
+  },
+  products: {
+    title: 'वन पैदावार',
+    add: 'वन पैदावार थप्नुहोस्',
+    emptyTitle: 'वन पैदावार थपिएको छैन',
+    newTitle: 'नयाँ वन पैदावार',
+    editTitle: 'वन पैदावार सच्याउनुहोस्',
+    perUnit: { bhari: 'प्रति भारी', kg: 'प्रति के.जी.', cft: 'प्रति क्यु.फि.', piece: 'प्रति थान' },
+    members: 'उपभोक्तालाई {{price}}',
+    purjiLasts: '{{dayCount}} दिनको पुर्जी',
+    unit: 'एकाइ',
+    price: 'दर / {{unit}}',
+    memberPrice: 'उपभोक्ता दर',
+    purjiDays: 'पुर्जीको म्याद (दिन)',
+    purjiDaysHint: 'बिक्रीको दिनसहित',
+    requiresChhapan: 'छपान चाहिन्छ',
+    requiresChhapanHint: 'हरेक बिक्री छपान भएको रूख वा लटबाट घट्छ',
+  },
+  tickets: {
+    title: 'टिकट',
+    add: 'टिकट थप्नुहोस्',
+    emptyTitle: 'टिकट थपिएको छैन',
+    newTitle: 'नयाँ टिकट',
+    editTitle: 'टिकट सच्याउनुहोस्',
+    pricePerPerson: 'प्रति व्यक्ति दर',
+    freeHint: 'निःशुल्क भए {{amount}}',
+    priceAdult: 'वयस्क',
+    priceChild: 'बालबालिका',
+    priceForeigner: 'विदेशी',
+    priceSaarc: 'सार्क',
+    flatFee: 'एकमुष्ट शुल्क',
+    flatFeeHint: 'जिप, डुङ्गा वा हात्तीका लागि हरेक टिकटमा एक पटक जोडिन्छ।',
+    maxParty: 'बढीमा कति जना',
+    maxPartyHint: 'एउटा टिकटमा',
+    needsVehicle: 'गाडी नं. सोध्ने',
+  },
+};

@@ -1,0 +1,1 @@
+export { ChhapanFormScreen as default } from '@/features/chhapans';

@@ -1,0 +1,1 @@
+export { TicketTypeFormScreen as default } from '@/features/price-list';

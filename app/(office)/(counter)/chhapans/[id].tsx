@@ -1,0 +1,1 @@
+export { ChhapanDetailScreen as default } from '@/features/chhapans';

@@ -1,0 +1,1 @@
+export { ChhapanListScreen as default } from '@/features/chhapans';

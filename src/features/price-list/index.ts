@@ -1,0 +1,3 @@
+export { PriceListScreen } from './PriceListScreen';
+export { ProductFormScreen } from './ProductFormScreen';
+export { TicketTypeFormScreen } from './TicketTypeFormScreen';
