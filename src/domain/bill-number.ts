@@ -21,6 +21,11 @@ export function formatBillNumber(parts: BillNumberParts): string {
   ].join('-');
 }
 
+/** Returns the part that staff call a bill by: `0042`. */
+export function getSequenceText(billNo: string): string {
+  return billNo.slice(billNo.lastIndexOf('-') + 1);
+}
+
 export function parseBillNumber(text: string): BillNumberParts | null {
   const match = BILL_NUMBER_PATTERN.exec(text);
   if (match === null) return null;

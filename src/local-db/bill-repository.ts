@@ -4,6 +4,7 @@ import { getBusinessDate } from '@/domain/business-date';
 import type { Accepted } from '@/services/api/wire-format';
 
 import { BillCounter } from './bill-counter';
+import { DailyTakings } from './daily-takings';
 import { DatedTable } from './dated-table';
 import type { Metadata } from './metadata';
 import { overlayRows, type RepositoryContext } from './repository-context';
@@ -18,6 +19,7 @@ export interface BillNumberContext {
 export class BillRepository {
   readonly table: DatedTable<Accepted<Bill>>;
   private readonly counter: BillCounter;
+  private dailyTakings: DailyTakings | null = null;
 
   constructor(
     private readonly context: RepositoryContext,
@@ -44,6 +46,7 @@ export class BillRepository {
     this.context.changes.runBatch(() => {
       this.metadata.set('lastBill', { id: bill.id, isShown: false });
       this.context.outbox.save({ type: 'bill', data: bill });
+      this.addToTakings(bill, businessDate);
       this.counter.markUsed(bill.billNo);
     });
     return bill;
@@ -77,6 +80,15 @@ export class BillRepository {
       this.table.listByDate(businessDate),
       this.context.outbox.listRecords('bill', businessDate),
     );
+  }
+
+  /** Reads the day's bills on the first call for `businessDate`; later bills are added as stored. */
+  getDailyTakings(businessDate: string): DailyTakings {
+    if (this.dailyTakings?.businessDate !== businessDate) {
+      this.dailyTakings = new DailyTakings(businessDate);
+      for (const bill of this.listByDate(businessDate)) this.dailyTakings.addBill(bill);
+    }
+    return this.dailyTakings;
   }
 
   /** Returns the bills of any date whose stored text contains `substring`, such as an id. */
@@ -113,9 +125,13 @@ export class BillRepository {
   storeAccepted(bill: Accepted<Bill>): void {
     this.counter.persist();
     const storedBill = this.getAccepted(bill) ?? bill;
-    this.table
-      .getPartition(getBusinessDate(new Date(bill.createdAt)))
-      .put({ ...bill, ...mergePrintProgress(storedBill, bill) });
+    const businessDate = getBusinessDate(new Date(bill.createdAt));
+    this.table.getPartition(businessDate).put({ ...bill, ...mergePrintProgress(storedBill, bill) });
+    this.addToTakings(bill, businessDate);
     this.context.changes.publish('bills');
+  }
+
+  private addToTakings(bill: Bill, businessDate: string): void {
+    if (this.dailyTakings?.businessDate === businessDate) this.dailyTakings.addBill(bill);
   }
 }

@@ -1,1 +1,1 @@
-export { OfficeHeader as default } from '@/components/OfficeHeader';
+export { SellScreen as default } from '@/features/sales';

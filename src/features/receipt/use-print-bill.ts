@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { getSequenceText } from '@/domain/bill-number';
 import type { Bill } from '@/domain/bills';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
@@ -19,7 +20,7 @@ export function usePrintBill(): PrintBill {
       void printWithFeedback(t, {
         key: id,
         failureTitle: t('receipt.print.billFailureTitle', {
-          sequence: formatDigits(billNo.slice(billNo.lastIndexOf('-') + 1)),
+          sequence: formatDigits(getSequenceText(billNo)),
         }),
         print: () => (version === 'copy' ? printQueue.reprintBill(id) : printQueue.printBill(id)),
       }),

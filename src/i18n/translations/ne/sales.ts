@@ -1,4 +1,59 @@
 import type { sales as english } from '../en/sales';
 import type { Translation } from '../translation';
 
-export const sales: Translation<typeof english> = {};
+export const sales: Translation<typeof english> = {
+  takings_one: 'आज · {{count}} बिल',
+  takings_other: 'आज · {{count}} बिल',
+  lastBill: 'पछिल्लो बिल {{sequence}}',
+  products: 'वन पैदावार',
+  chooseProduct: 'बिक्री गर्न सामान छान्नुहोस्',
+  chooseNextProduct: 'अर्को सामान छान्नुहोस्, वा सेभ गर्नुहोस्',
+  commonQuantities: 'चल्तीका परिमाण',
+  memberPrice: 'उपभोक्ता दर',
+  addLine: 'अर्को सामान थप्नुहोस्',
+  removeLine: '{{name}} हटाउनुहोस्',
+  saveAndPrint: 'सेभ र प्रिन्ट',
+  customer: { choose: 'ग्राहक', member: 'उपभोक्ता {{memberNo}}', remove: 'ग्राहक हटाउनुहोस्' },
+  chhapan: {
+    choose: 'छपान छान्नुहोस्',
+    remaining: '{{volume}} बाँकी',
+    allRemaining: 'बाँकी सबै',
+    remove: 'छपान हटाउनुहोस्',
+  },
+  payment: {
+    reference: 'कारोबार नं.',
+    cashReceived: 'पाएको नगद',
+    showChange: 'फिर्ता रकम निकाल्नुहोस्',
+    hideChange: 'फिर्ता रकम लुकाउनुहोस्',
+  },
+  calculator: {
+    open: 'नाप्नुहोस्',
+    title: 'काठको नाप',
+    shape: 'काठको किसिम',
+    shapes: { log: 'गोलिया', sawn: 'चिरान' },
+    girth: 'गोलाई (इन्च)',
+    width: 'चौडाइ (इन्च)',
+    thickness: 'मोटाइ (इन्च)',
+    length: 'लम्बाइ (फिट)',
+    pieceCount: 'यो नापको थान',
+    addPiece: 'अर्को नाप थप्नुहोस्',
+    dimensions: '{{inches}} इन्च × {{feet}} फिट',
+    pieceSummary: '{{shape}} × {{pieceCount}} · {{volume}}',
+    useVolume: 'बिलमा राख्नुहोस्',
+  },
+  empty: {
+    title: 'अहिलेसम्म कुनै सामान छैन',
+    adminMessage: 'बिक्री सुरु गर्न दररेटमा घाँस, दाउरा वा काठ थप्नुहोस्।',
+    clerkMessage: 'दररेटमा सामान थप्न कार्यालयको एडमिनलाई भन्नुहोस्।',
+    openPriceList: 'दररेट खोल्नुहोस्',
+    notSynced: 'दररेट यो फोनमा आइपुगेको छैन। एक पटक इन्टरनेट जोड्नुहोस्।',
+  },
+  errors: {
+    chhapanRequired: 'यो काठ कुन छपानको हो, छान्नुहोस्।',
+    chhapanClosed: 'यो छपान बन्द भइसक्यो। अर्को छान्नुहोस्।',
+    chhapanExceeded: 'यो छपानमा {{limit}} क्यु.फि. मात्र बाँकी छ।',
+    inactiveProduct: 'यो सामान अब बिक्री हुँदैन। अर्को छान्नुहोस्।',
+    cashTooLow: 'यो रकम जम्माभन्दा कम छ।',
+    tooManyLines: 'एउटा बिलमा {{limit}} लाइन मात्र अट्छ। यो सेभ गरेर अर्को बिल काट्नुहोस्।',
+  },
+};

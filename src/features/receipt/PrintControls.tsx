@@ -1,0 +1,57 @@
+import { type ReactElement, useSyncExternalStore } from 'react';
+
+import { Button, type IconName, StatusPill, type Tone } from '@/design-system';
+import type { Bill, PrintState } from '@/domain/bills';
+import { useTranslation } from '@/i18n';
+import { useOffice } from '@/store/office-context';
+
+import { usePrintBill } from './use-print-bill';
+
+type DisplayedPrintState = PrintState | 'printing';
+
+const APPEARANCES: Record<DisplayedPrintState, { tone: Tone | 'header'; icon: IconName }> = {
+  printing: { tone: 'header', icon: 'printer-outline' },
+  printed: { tone: 'success', icon: 'printer-check' },
+  failed: { tone: 'danger', icon: 'printer-alert' },
+  unprinted: { tone: 'warning', icon: 'printer-off-outline' },
+};
+
+/** The state of the bill's latest job since launch, or else its stored state. */
+function usePrintState(bill: Bill): DisplayedPrintState {
+  const { printQueue } = useOffice();
+  const jobState = useSyncExternalStore(
+    printQueue.subscribe,
+    () => printQueue.getJobStatus(bill.id)?.state,
+  );
+  return jobState === undefined || jobState === 'shown' ? bill.printState : jobState;
+}
+
+export function PrintStatusPill({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useTranslation();
+  const state = usePrintState(bill);
+  return (
+    <StatusPill
+      {...APPEARANCES[state]}
+      testID="print-status"
+      label={t(`receipt.print.states.${state}`)}
+    />
+  );
+}
+
+/** Prints the original of a bill that no printer has been sent, and otherwise a copy. */
+export function PrintButton({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useTranslation();
+  const printBill = usePrintBill();
+  const state = usePrintState(bill);
+  const isOriginal = state === 'unprinted';
+  return (
+    <Button
+      fills
+      variant="secondary"
+      icon="printer-outline"
+      label={t(isOriginal ? 'receipt.printOriginal' : 'receipt.reprint')}
+      isLoading={state === 'printing'}
+      onPress={() => printBill(bill, isOriginal ? 'original' : 'copy')}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStyles, KindTile } from '@/design-system';
+import type { Product } from '@/domain/catalog';
+import { selectUnitPrice } from '@/domain/sale';
+import { useFormatter, useTranslation } from '@/i18n';
+
+import { getActiveLine, useSaleDraft } from './sale-draft.store';
+import { useDraftCustomer } from './use-draft-customer';
+
+/** The window width, at normal text size, that one column needs. */
+const MIN_COLUMN_WIDTH = 104;
+const MIN_COLUMN_COUNT = 2;
+
+const ProductTile = memo(function ProductTile({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoneyCompact, formatName } = useFormatter();
+  const styles = useStyles();
+  const { unitPrice } = selectUnitPrice(product, useDraftCustomer());
+  const isSelected = useSaleDraft((draft) => getActiveLine(draft)?.productId === product.id);
+  const selectProduct = useSaleDraft((draft) => draft.selectProduct);
+  return (
+    <KindTile
+      kind={product.kind}
+      title={formatName(product)}
+      caption={`${formatMoneyCompact(unitPrice)} / ${t(`common.units.${product.unit}`)}`}
+      isSelected={isSelected}
+      onPress={() => selectProduct(product.id)}
+      style={styles.tile}
+    />
+  );
+});
+
+export function ProductGrid({ products }: { products: readonly Product[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = Math.min(products.length, Math.max(MIN_COLUMN_COUNT, fittingCount));
+  return (
+    <View role="radiogroup" aria-label={t('sales.products')} style={styles.grid}>
+      {products.map((product) => (
+        <View key={product.id} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+          <ProductTile product={product} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  tile: { flexGrow: 1 },
+}));

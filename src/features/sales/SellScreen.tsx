@@ -1,0 +1,108 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { ClockBanner } from '@/components/ClockBanner';
+import { OfficeHeader } from '@/components/OfficeHeader';
+import { TabScreen } from '@/components/TabScreen';
+import { Column, Spacer } from '@/design-system';
+import { PRODUCT_KINDS, type Product } from '@/domain/catalog';
+import { SetupChecklist } from '@/features/office';
+import type { LocalDatabase } from '@/local-db/local-database';
+import { useDatabaseQuery } from '@/store/database-hooks';
+
+import { CustomerRow } from './CustomerRow';
+import { LastBillRow } from './LastBillRow';
+import { LineEditor } from './LineEditor';
+import { NoProductsView } from './NoProductsView';
+import { PaymentSection } from './PaymentSection';
+import { ProductGrid } from './ProductGrid';
+import {
+  createSaleDraftStore,
+  getActiveLine,
+  type SaleDraft,
+  SaleDraftContext,
+} from './sale-draft.store';
+import { SaleFooter } from './SaleFooter';
+import { SaleLineList } from './SaleLineList';
+import { TakingsSummary } from './TakingsSummary';
+import {
+  useBackButtonGuard,
+  useRepeatSaleRequests,
+  useUnshownBillRecovery,
+} from './use-draft-navigation';
+
+/** Oldest first within a kind, so that a tile keeps its position across renames and languages. */
+function queryActiveProducts(database: LocalDatabase): Product[] {
+  return database.products
+    .list()
+    .filter((product) => product.active)
+    .sort(
+      (first, second) =>
+        PRODUCT_KINDS.indexOf(first.kind) - PRODUCT_KINDS.indexOf(second.kind) ||
+        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+        first.id.localeCompare(second.id),
+    );
+}
+
+/** Changes when controls or errors appear at the end of the form. */
+function getLayoutKey(draft: SaleDraft): string {
+  const { activeIndex, payment, cashReceivedText, showsAllErrors } = draft;
+  const { productId, chhapanId } = getActiveLine(draft) ?? {};
+  const isChangeOpen = cashReceivedText !== null;
+  return [productId, chhapanId, activeIndex, payment, isChangeOpen, showsAllErrors].join();
+}
+
+export function SellScreen(): ReactElement {
+  const [store] = useState(createSaleDraftStore);
+  const scrollRef = useRef<ScrollView>(null);
+  const products = useDatabaseQuery(['product'], queryActiveProducts);
+  const hasProducts = products.length > 0;
+
+  useBackButtonGuard(store);
+  useRepeatSaleRequests(store);
+  useUnshownBillRecovery();
+
+  useEffect(
+    () =>
+      store.subscribe((draft, previousDraft) => {
+        if (getLayoutKey(draft) === getLayoutKey(previousDraft)) return;
+        requestAnimationFrame(() => {
+          if (draft.activeIndex === null) scrollRef.current?.scrollTo({ y: 0 });
+          else scrollRef.current?.scrollToEnd();
+        });
+      }),
+    [store],
+  );
+
+  return (
+    <SaleDraftContext value={store}>
+      <TabScreen
+        scrollRef={scrollRef}
+        header={
+          <OfficeHeader>
+            <TakingsSummary />
+          </OfficeHeader>
+        }
+        footer={hasProducts && <SaleFooter />}
+      >
+        <Column gap="sm" style={{ flexGrow: 1 }}>
+          <ClockBanner />
+          <SetupChecklist />
+          <LastBillRow />
+          {hasProducts ? (
+            <>
+              <Spacer />
+              <CustomerRow />
+              <SaleLineList />
+              <ProductGrid products={products} />
+              <LineEditor />
+              <PaymentSection />
+            </>
+          ) : (
+            <NoProductsView />
+          )}
+        </Column>
+      </TabScreen>
+    </SaleDraftContext>
+  );
+}

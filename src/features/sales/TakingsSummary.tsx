@@ -1,0 +1,39 @@
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
+
+import { Row, Text } from '@/design-system';
+import { useFormatter, useTranslation } from '@/i18n';
+import type { LocalDatabase } from '@/local-db/local-database';
+import { useDatabaseQuery } from '@/store/database-hooks';
+import { useOffice, usePermission } from '@/store/office-context';
+import { useToday } from '@/store/time-hooks';
+
+/** Today's unvoided bills: a clerk's own, or the whole office's for an admin. */
+export function TakingsSummary(): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoneyCompact } = useFormatter();
+  const { uid } = useOffice().session.staff;
+  const clerkUid = usePermission('manageOffice') ? null : uid;
+  // The first query reads the whole day, so it waits until the form is on screen.
+  const today = useDeferredValue<string | null>(useToday(), null);
+
+  const queryTakings = useCallback(
+    ({ bills, voids }: LocalDatabase) => {
+      if (today === null) return null;
+      const voidedBillIds = new Set(voids.list().map(({ billId }) => billId));
+      return bills.getDailyTakings(today).calculateTakings(clerkUid, voidedBillIds);
+    },
+    [today, clerkUid],
+  );
+  const takings = useDatabaseQuery(['bills', 'voids'], queryTakings);
+
+  return (
+    <Row accessible testID="takings" gap="sm" align="baseline">
+      <Text preset="headline" color="onHeader" shrinksToFit>
+        {takings ? formatMoneyCompact(takings.totalPaisa) : '…'}
+      </Text>
+      <Text preset="caption" color="onHeaderMuted" style={{ flexShrink: 1 }}>
+        {takings && t('sales.takings', { count: takings.billCount })}
+      </Text>
+    </Row>
+  );
+}
