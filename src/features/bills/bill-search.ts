@@ -1,3 +1,4 @@
+import { getSequenceText } from '@/domain/bill-number';
 import type { Bill } from '@/domain/bills';
 import { getSignature } from '@/domain/qr-payload';
 import { normalizeSearchText } from '@/domain/text';
@@ -30,7 +31,7 @@ function getSearchName(bill: Bill): string {
 function matchesBillNumber(billNo: string, query: string): boolean {
   // Bare digits are a sequence number: as a substring, `27` would match the year of every bill.
   if (/^\d+$/.test(query)) {
-    const sequence = billNo.slice(billNo.lastIndexOf('-') + 1);
+    const sequence = getSequenceText(billNo);
     return Number(sequence) === Number(query) || sequence.startsWith(query);
   }
   const upperCaseQuery = query.toUpperCase();

@@ -14,7 +14,7 @@ export function ChhapanRow({ line, error }: { line: ResolvedLine; error?: string
   const { formatQuantity, language } = useFormatter();
   const updateActiveLine = useSaleDraft((draft) => draft.updateActiveLine);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { chhapan, product, availableCftThousandths } = line;
+  const { chhapan, product, otherItems, availableCftThousandths } = line;
   const isOptional = !isChhapanRequired(product);
 
   const labels = chhapan
@@ -52,10 +52,9 @@ export function ChhapanRow({ line, error }: { line: ResolvedLine; error?: string
       <ChhapanPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={({ id }) => {
-          updateActiveLine({ chhapanId: id });
-          setIsPickerOpen(false);
-        }}
+        selectedId={chhapan?.id ?? null}
+        otherItems={otherItems}
+        onSelect={({ id }) => updateActiveLine({ chhapanId: id })}
       />
     </>
   );

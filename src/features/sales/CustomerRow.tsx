@@ -41,10 +41,8 @@ export function CustomerRow(): ReactElement {
       <CustomerPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={(selectedCustomer) => {
-          updateDraft({ customerId: selectedCustomer?.id ?? null });
-          setIsPickerOpen(false);
-        }}
+        selectedCustomerId={customer?.id}
+        onSelect={(selectedCustomer) => updateDraft({ customerId: selectedCustomer?.id ?? null })}
       />
     </>
   );

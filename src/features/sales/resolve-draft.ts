@@ -32,7 +32,8 @@ export interface LineError {
 export interface ResolvedLine extends SaleItem, Pick<SaleLine, 'unitPrice' | 'isMemberPrice'> {
   lineIndex: number;
   totalPaisa: number;
-  /** The chhapan's volume that the sale's other lines leave; 0 without a chhapan. */
+  otherItems: readonly SaleItem[];
+  /** The chhapan's volume that `otherItems` leave; 0 without a chhapan. */
   availableCftThousandths: number;
   error: LineError | null;
 }
@@ -102,6 +103,7 @@ export function resolveSale(
     return {
       ...item,
       ...price,
+      otherItems,
       totalPaisa: calculateLineTotal(item.qtyThousandths, price.unitPrice),
       availableCftThousandths: getAvailableVolume(item.chhapan, otherItems),
       error: quantityError ?? findItemError(item, otherItems),
