@@ -1,0 +1,1 @@
+export { useAttentionCount } from './use-attention-count';
