@@ -1,1 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/providers/CrashScreen';
 export { RootNavigator as default } from '@/providers/RootNavigator';

@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import type { DeviceSettings } from '@/domain/device-settings';
@@ -73,4 +73,10 @@ export async function renderApp(options: RenderAppOptions = {}) {
 /** Runs the timers and promises of the next `durationMs`, such as a sync or a print. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the topmost control with that name, and lets what it starts finish. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await advanceTime(100);
 }

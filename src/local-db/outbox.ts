@@ -54,6 +54,10 @@ export class Outbox {
     return { pendingCount: this.counts.pending, conflictCount: this.counts.conflict };
   }
 
+  getUnsentCount(): number {
+    return this.counts.pending + this.counts.conflict;
+  }
+
   getSyncState(id: string): SyncState {
     const entry = this.entries.get(id);
     return entry === undefined || entry.isPrintUpdate ? 'synced' : entry.syncState;
@@ -79,10 +83,11 @@ export class Outbox {
     this.write({ ...entry, syncState, reason });
   }
 
-  /** Makes a rejected record pending again. */
-  retry(id: string): void {
-    this.setSyncState(id, 'pending', null);
-    this.notifySaveListeners();
+  /** Makes the rejected records pending again. */
+  retryRejected(): void {
+    for (const entry of this.list()) {
+      if (entry.syncState === 'conflict') this.setSyncState(entry.id, 'pending', null);
+    }
   }
 
   remove(id: string): void {

@@ -1,1 +1,1 @@
-export { OfficeHeader as default } from '@/components/OfficeHeader';
+export { MoreScreen as default } from '@/features/more';

@@ -34,10 +34,7 @@ export function SignInScreen(): ReactElement {
   const { isVerifying, errorKey } = useSignInStore();
   const signOutReason = useSessionState((state) => state.signOutReason);
   const [unsentCount] = useState(() =>
-    app.databases
-      .openAll()
-      .map((database) => database.outbox.getCounts())
-      .reduce((sum, counts) => sum + counts.pendingCount + counts.conflictCount, 0),
+    app.databases.openAll().reduce((sum, database) => sum + database.outbox.getUnsentCount(), 0),
   );
   const wasSignedOut = signOutReason === 'deactivated' || signOutReason === 'expired';
   const hasNotice = errorKey !== null || wasSignedOut || unsentCount > 0;

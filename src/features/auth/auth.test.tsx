@@ -1,6 +1,6 @@
 import { createTestIdToken } from '@dev/sign-in/test-logins';
 import { buildSale } from '@test/factories';
-import { act, advanceTime, fireEvent, renderApp, screen } from '@test/render-app';
+import { act, advanceTime, fireEvent, press, renderApp, screen } from '@test/render-app';
 import { createTestDevice, type TestDevice } from '@test/test-device';
 import { createTestOffice } from '@test/test-office';
 
@@ -8,11 +8,6 @@ function createCallbackQuery(googleUrl: string, email: string): string {
   const { searchParams } = new URL(googleUrl);
   const idToken = createTestIdToken({ email, name: 'Maya' }, searchParams.get('nonce') ?? '');
   return `id_token=${idToken}&state=${searchParams.get('state')}`;
-}
-
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 async function signIn(device: TestDevice, email: string) {

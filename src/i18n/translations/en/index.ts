@@ -7,6 +7,7 @@ import { common } from './common';
 import { customers } from './customers';
 import { home } from './home';
 import { memberImport } from './member-import';
+import { more } from './more';
 import { office } from './office';
 import { paper } from './paper';
 import { priceList } from './price-list';
@@ -31,6 +32,7 @@ export const en = {
   customers,
   home,
   memberImport,
+  more,
   office,
   paper,
   priceList,

@@ -1,0 +1,3 @@
+export { InviteStaffScreen } from './InviteStaffScreen';
+export { StaffListScreen } from './StaffListScreen';
+export { StaffMemberScreen } from './StaffMemberScreen';
