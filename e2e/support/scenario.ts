@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import type { Language } from '@/domain/device-settings';
 import type { Translator } from '@/i18n/translator';
@@ -39,6 +39,16 @@ async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
+/** An open sheet moves only when its own size changes, so the width changes after the height. */
+async function resizeViewport(page: Page, { width, height }: ViewportSize): Promise<void> {
+  const currentSize = page.viewportSize();
+  if (currentSize && currentSize.height !== height) {
+    await page.setViewportSize({ width: currentSize.width, height });
+    await waitUntilSettled(page);
+  }
+  await page.setViewportSize({ width, height });
+}
+
 async function captureVariants(
   page: Page,
   name: string,
@@ -49,7 +59,7 @@ async function captureVariants(
   // Hover styles do not exist on a phone.
   await page.mouse.move(0, 0);
   for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
-    await page.setViewportSize(viewport);
+    await resizeViewport(page, viewport);
     const size = `${viewport.width}x${viewport.height}`;
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
@@ -64,7 +74,7 @@ async function captureVariants(
       problems.push(`${name} (${language}, ${size}): ${problem}`);
     }
   }
-  await page.setViewportSize(PHONE_VIEWPORT);
+  await resizeViewport(page, PHONE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
   return { screenshots, problems };
 }
