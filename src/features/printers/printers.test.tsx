@@ -144,7 +144,7 @@ describe('pairing', () => {
     ['Allow nearby devices', { permission: 'denied' }, 'Allow', []],
     ['Permission is turned off', { permission: 'blocked' }, 'Open settings', ['app']],
   ] as const)(
-    'says "%s" until that is put right',
+    'says "%s" until the cause is removed',
     async (title, problem, action, expectedPages) => {
       const { bluetooth, state } = await openPrinterScreen(NO_PRINTER);
       bluetooth.store.setState(problem);

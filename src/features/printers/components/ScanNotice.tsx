@@ -17,9 +17,10 @@ export function ScanNotice({ state, hasFoundDevices }: ScanNoticeProps): ReactEl
   const { t } = useTranslation();
   const { system } = useServices();
 
-  if (state === 'idle') return <Text color="muted">{t('printers.pairing.scanHint')}</Text>;
   if (state === 'scanning') return <SkeletonList rowCount={1} />;
-  if (state === 'finished' && hasFoundDevices) return null;
+  if (state === 'idle' || (state === 'finished' && hasFoundDevices)) {
+    return <Text color="muted">{t('printers.pairing.scanHint')}</Text>;
+  }
 
   const problem = state === 'finished' ? 'nothing_found' : state;
   const settingsPage =

@@ -12,7 +12,7 @@ export const printers = {
     sunmi: { title: 'Built-in printer', hint: 'Found in this Sunmi device' },
     bluetooth: {
       title: 'Bluetooth printer',
-      hint: 'Any receipt printer',
+      hint: 'A thermal receipt printer',
       changeHint: 'Tap to choose another',
     },
     none: { title: 'No printer', hint: 'Show bills on screen' },
@@ -45,7 +45,7 @@ export const printers = {
     width: 'Paper width',
     millimetres: '{{widthMm}} mm',
     cut: 'Cut the paper',
-    cutHint: 'Only for printers with a cutter',
+    cutHint: 'Only if it has a cutter',
   },
   test: {
     title: 'Test print',

@@ -13,7 +13,7 @@ export const printers: Translation<typeof english> = {
   },
   types: {
     sunmi: { title: 'यसैको प्रिन्टर', hint: 'यो Sunmi मेसिनमा भेटियो' },
-    bluetooth: { title: 'ब्लुटुथ प्रिन्टर', hint: 'जुनसुकै बिल प्रिन्टर', changeHint: 'अर्को छान्न थिच्नुहोस्' },
+    bluetooth: { title: 'ब्लुटुथ प्रिन्टर', hint: 'थर्मल बिल प्रिन्टर', changeHint: 'अर्को छान्न थिच्नुहोस्' },
     none: { title: 'प्रिन्टर छैन', hint: 'बिल स्क्रिनमा देखाउने' },
   },
   status: {
