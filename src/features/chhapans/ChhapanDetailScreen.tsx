@@ -52,7 +52,7 @@ function AdminActions({ chhapan }: { chhapan: Chhapan }): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: t(`chhapans.${action}.title`, { markNo }),
       message: t(`chhapans.${action}.message`),
-      confirmLabel: t(`chhapans.${action}.action`),
+      confirmLabel: t(`chhapans.${action}.confirm`),
     });
     if (!isConfirmed) return;
     const retiredAt = action === 'retire' ? office.services.clock.getNow().toISOString() : null;

@@ -35,12 +35,14 @@ export const chhapans = {
     action: 'Retire',
     title: 'Retire {{markNo}}?',
     message: 'No more timber can be sold from it. Its bills stay, and you can restore it later.',
+    confirm: 'Yes, retire',
     done: 'Chhapan retired',
   },
   restore: {
     action: 'Restore',
     title: 'Restore {{markNo}}?',
     message: 'Whatever remains in it can be sold again.',
+    confirm: 'Yes, restore',
     done: 'Chhapan restored',
   },
   form: {

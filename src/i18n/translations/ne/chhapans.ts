@@ -38,12 +38,14 @@ export const chhapans: Translation<typeof english> = {
     action: 'बन्द गर्ने',
     title: '{{markNo}} बन्द गर्ने?',
     message: 'यसबाट थप काठ बेच्न मिल्दैन। पुराना बिल रहन्छन्, र पछि फेरि खोल्न सकिन्छ।',
+    confirm: 'हो, बन्द गर्नुहोस्',
     done: 'छपान बन्द भयो',
   },
   restore: {
     action: 'फेरि खोल्ने',
     title: '{{markNo}} फेरि खोल्ने?',
     message: 'यसमा बाँकी काठ फेरि बेच्न मिल्छ।',
+    confirm: 'हो, खोल्नुहोस्',
     done: 'छपान फेरि खुल्यो',
   },
   form: {
