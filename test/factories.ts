@@ -281,6 +281,8 @@ export function buildClosing(overrides: Partial<Closing> = {}): Closing {
     firstBillNo: 'BAGH-D01-20270110-0001',
     lastBillNo: 'BAGH-D01-20270110-0001',
     voidCount: 0,
+    lateVoidCount: 0,
+    lateVoidCash: 0,
     unsentCount: 0,
     ...overrides,
   };

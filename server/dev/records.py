@@ -188,6 +188,8 @@ class RecordFactory:
             first_bill_no=bills[0].bill_no if bills else None,
             last_bill_no=bills[-1].bill_no if bills else None,
             void_count=void_count,
+            late_void_count=0,
+            late_void_cash=0,
             unsent_count=0,
         )
 

@@ -3,9 +3,11 @@
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from salpat.attention.router import router as attention_router
 from salpat.auth.router import router as auth_router
 from salpat.bills.router import router as bills_router
 from salpat.calendar.router import router as calendar_router
+from salpat.closings.router import router as closings_router
 from salpat.core.error_handlers import ErrorResponse, register_error_handlers
 from salpat.health.router import router as health_router
 from salpat.installations.router import router as installations_router
@@ -14,9 +16,11 @@ from salpat.staff.router import router as staff_router
 from salpat.sync.router import router as sync_router
 
 ROUTERS = (
+    attention_router,
     auth_router,
     bills_router,
     calendar_router,
+    closings_router,
     health_router,
     installations_router,
     offices_router,

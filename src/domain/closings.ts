@@ -23,5 +23,7 @@ export interface Closing {
   firstBillNo: string | null;
   lastBillNo: string | null;
   voidCount: number;
+  lateVoidCount: number;
+  lateVoidCash: number;
   unsentCount: number;
 }

@@ -137,6 +137,8 @@ const closing = z.object({
   firstBillNo: z.string().nullable(),
   lastBillNo: z.string().nullable(),
   voidCount: count,
+  lateVoidCount: count,
+  lateVoidCash: cash,
   unsentCount: count,
 });
 

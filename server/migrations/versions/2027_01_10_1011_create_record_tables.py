@@ -81,6 +81,12 @@ def upgrade() -> None:
         ["office_id", "retention_date"],
         postgresql_include=["revision", "type", "author_uid"],
     )
+    op.create_index(
+        "ix_records_closings",
+        "records",
+        ["office_id", "retention_date", "revision"],
+        postgresql_where=sa.text("type = 'closing'"),
+    )
     op.create_index("ix_records_revision", "records", ["office_id", "revision"], unique=True)
     op.create_table(
         "ticket_types",
@@ -240,9 +246,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("bill_id", "office_id"),
     )
     op.create_index("ix_tickets_business_date", "tickets", ["office_id", "business_date"])
+    op.create_table(
+        "attention_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("severity", sa.BigInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("details", sa.JSON(), nullable=False),
+        sa.Column("reviewed_severity", sa.BigInteger(), nullable=False),
+        sa.Column("reviewer_uid", sa.Uuid(), nullable=True),
+        sa.Column("reviewer_name", sa.String(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
+        sa.PrimaryKeyConstraint("id", "office_id"),
+    )
+    op.create_index(
+        "ix_attention_items_subject",
+        "attention_items",
+        ["office_id", "subject", "kind"],
+        unique=True,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("attention_items")
     op.drop_index("ix_tickets_business_date", table_name="tickets")
     op.drop_table("tickets")
     op.drop_index(

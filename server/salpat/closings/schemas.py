@@ -37,6 +37,8 @@ class Closing(Record):
     first_bill_no: BillNo | None
     last_bill_no: BillNo | None
     void_count: Count
+    late_void_count: Count
+    late_void_cash: Amount
     unsent_count: Count
 
     def get_author_uid(self) -> UUID:
@@ -48,3 +50,8 @@ class Closing(Record):
 
 class ClosingRow(AcceptedRow, Closing):
     pass
+
+
+class ClosingHistory(ApiModel):
+    closings: list[ClosingRow]
+    next_cursor: str | None

@@ -9,7 +9,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Column, ForeignKeyConstraint, Index, Numeric
+from sqlalchemy import JSON, BigInteger, Column, ForeignKeyConstraint, Index, Numeric, text
 from sqlmodel import Field, SQLModel
 
 from salpat.core.database import create_enum_type
@@ -58,6 +58,13 @@ class StoredRecord(OfficeScoped, table=True):
             "office_id",
             "retention_date",
             postgresql_include=["revision", "type", "author_uid"],
+        ),
+        Index(
+            "ix_records_closings",
+            "office_id",
+            "retention_date",
+            "revision",
+            postgresql_where=text("type = 'closing'"),
         ),
     )
 

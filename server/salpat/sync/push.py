@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import TypeAdapter, ValidationError
 from sqlmodel import Session
 
+from salpat.attention.checks import check_new_records
 from salpat.bills.models import BillEntry
 from salpat.bills.queries import get_sale_chhapan_ids
 from salpat.bills.schemas import BillVoid, Sale
@@ -71,7 +72,9 @@ def push_batch(
 
     store_new_records(session, admission, entities, installation_id, now)
     store_reprints(session, admission, stored_records)
-    update_sold_volumes(session, office.id, collect_chhapan_ids(session, admission))
+    chhapan_ids = collect_chhapan_ids(session, admission)
+    update_sold_volumes(session, office.id, chhapan_ids)
+    check_new_records(session, office.id, admission.new_records.values(), chhapan_ids)
     session.commit()
 
     return PushResponse(
