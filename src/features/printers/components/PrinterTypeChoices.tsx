@@ -9,6 +9,8 @@ import { useServices, useSettings } from '@/store/app-context';
 import { DEVICE_QUERY_OPTIONS } from '../hooks/device-query-options';
 import { useUpdatePrinterSettings } from '../hooks/use-update-printer-settings';
 
+const NO_BLUETOOTH_DEVICE = { printerAddress: null, printerName: null };
+
 export function PrinterTypeChoices(): ReactElement {
   const { t } = useTranslation();
   const { sunmi } = useServices();
@@ -30,7 +32,7 @@ export function PrinterTypeChoices(): ReactElement {
             title={t('printers.types.sunmi.title')}
             subtitle={t('printers.types.sunmi.hint')}
             isSelected={printerType === 'sunmi'}
-            onPress={() => updateSettings({ printerType: 'sunmi' })}
+            onPress={() => updateSettings({ printerType: 'sunmi', ...NO_BLUETOOTH_DEVICE })}
           />
         )}
         <RadioRow
@@ -47,7 +49,7 @@ export function PrinterTypeChoices(): ReactElement {
           title={t('printers.types.none.title')}
           subtitle={t('printers.types.none.hint')}
           isSelected={printerType === 'none'}
-          onPress={() => updateSettings({ printerType: 'none' })}
+          onPress={() => updateSettings({ printerType: 'none', ...NO_BLUETOOTH_DEVICE })}
         />
       </ListGroup>
     </>
