@@ -134,7 +134,7 @@ describe('the picker', () => {
   }
 
   it('offers only open chhapans', async () => {
-    await openWithChhapans([open, { ...open, id: timber.id, markNo: 'A-2' }, oversold], {
+    await openWithChhapans([open, buildChhapan(), oversold], {
       signInAs: 'clerk',
       route: '/',
     });
@@ -143,6 +143,20 @@ describe('the picker', () => {
 
     expect(screen.getByRole('radio', { name: /A-1/ })).toHaveTextContent(/6 cft left/);
     expect(screen.queryByText('B-2')).toBeNull();
+  });
+
+  it('subtracts what the sale already draws', async () => {
+    const { t } = await openWithChhapans([open, buildChhapan()], { signInAs: 'clerk', route: '/' });
+    await openPicker();
+    await pressControl(/A-1/, 'radio');
+    await fillFields({ 'Cubic feet': '2.5' });
+    await pressControl(t('sales.addLine'));
+
+    await openPicker();
+
+    expect(screen.getByRole('radio', { name: /A-1/ })).toHaveTextContent(
+      /3.5 cft left.*2.5 cft on this bill/,
+    );
   });
 
   it('tells a clerk whom to ask when none is open', async () => {

@@ -1,7 +1,7 @@
 import { buildProduct } from '@test/factories';
 import { HttpError } from '@test/fake-api/http';
 import { buildLogoPng } from '@test/paper-samples';
-import { advanceTime, renderApp, type RenderAppOptions, screen } from '@test/render-app';
+import { act, advanceTime, renderApp, type RenderAppOptions, screen } from '@test/render-app';
 import { fillFields, pressControl } from '@test/screen-actions';
 import { createTestOffice } from '@test/test-office';
 
@@ -33,7 +33,7 @@ describe('the office profile', () => {
 
     await fillFields({ Phone: ' 056-580999 ' });
     await pressControl('Save');
-    device.network.setOnline(true);
+    act(() => device.network.setOnline(true));
     await advanceTime(1_000);
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({ phone: '056-580999' });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { goBack } from '@/components/navigation';
 import { Button, ChipGroup, Screen } from '@/design-system';
 import { type Product, PRODUCT_KINDS, TICKET_KINDS, type TicketType } from '@/domain/catalog';
+import { sortCatalogEntries } from '@/domain/catalog-order';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
@@ -17,7 +18,7 @@ function queryPriceList(database: LocalDatabase): {
   products: Product[];
   ticketTypes: TicketType[];
 } {
-  return { products: database.products.list(), ticketTypes: database.ticketTypes.list() };
+  return { products: sortCatalogEntries(database.products.list()), ticketTypes: sortCatalogEntries(database.ticketTypes.list()) };
 }
 
 export function PriceListScreen(): ReactElement {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Badge,
-  createStyles,
   type Kind,
   KindIcon,
   KindTile,
@@ -15,12 +15,15 @@ import {
 } from '@/design-system';
 import { useTranslation } from '@/i18n';
 
-import { type PriceListRow, sortRows } from './price-list-rows';
+import type { PriceListRow } from './price-list-rows';
 
 export const SECTIONS = {
   products: { icon: 'tag-multiple-outline', formRoute: '/product-form' },
   tickets: { icon: 'ticket-confirmation-outline', formRoute: '/ticket-type-form' },
 } as const;
+
+/** Above this, a long word no longer fits a third of a small screen. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 
 export type SectionName = keyof typeof SECTIONS;
 
@@ -39,7 +42,7 @@ export function PriceListSection<SectionKind extends Kind>({
   getKindName,
 }: PriceListSectionProps<SectionKind>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { icon, formRoute: pathname } = SECTIONS[section];
   const starterKinds = kinds.filter((kind) => !rows.some((row) => row.kind === kind));
 
@@ -53,7 +56,7 @@ export function PriceListSection<SectionKind extends Kind>({
         />
       ) : (
         <ListGroup>
-          {sortRows(rows, kinds).map(({ id, kind, name, price, details, isActive }) => (
+          {rows.map(({ id, kind, name, price, details, isActive }) => (
             <ListRow
               key={id}
               leading={<KindIcon kind={kind} size={44} />}
@@ -61,7 +64,6 @@ export function PriceListSection<SectionKind extends Kind>({
               value={price}
               // No-break spaces keep each label with its amount when the line wraps.
               subtitle={details.map((detail) => detail.replace(/ /g, '\u00a0')).join(' · ')}
-              trailing={null}
               onPress={() => router.navigate({ pathname, params: { id } })}
             >
               {!isActive && <Badge icon="eye-off-outline" label={t('priceList.inactive')} />}
@@ -78,7 +80,7 @@ export function PriceListSection<SectionKind extends Kind>({
             key={kind}
             kind={kind}
             title={getKindName(kind)}
-            style={styles.starter}
+            style={fontScale > MAX_THREE_COLUMN_FONT_SCALE ? styles.halfTile : styles.thirdTile}
             onPress={() => router.navigate({ pathname, params: { starter: kind } })}
           />
         ))}
@@ -87,6 +89,7 @@ export function PriceListSection<SectionKind extends Kind>({
   );
 }
 
-const useStyles = createStyles(() => ({
-  starter: { flexGrow: 1, flexBasis: '30%', maxWidth: '32%' },
-}));
+const styles = StyleSheet.create({
+  thirdTile: { flexGrow: 1, flexBasis: '30%', maxWidth: '32%' },
+  halfTile: { flexGrow: 1, flexBasis: '45%', maxWidth: '49%' },
+});

@@ -46,13 +46,3 @@ export function createTicketTypeRow(
   const price = formatMoneyCompact(ticketType.priceAdult);
   return { id, kind, name: formatName(ticketType), price, details, isActive: ticketType.active };
 }
-
-/** Orders rows on sale first, then as in `kinds`, then by name. */
-export function sortRows(rows: readonly PriceListRow[], kinds: readonly Kind[]): PriceListRow[] {
-  return [...rows].sort(
-    (first, second) =>
-      Number(second.isActive) - Number(first.isActive) ||
-      kinds.indexOf(first.kind) - kinds.indexOf(second.kind) ||
-      first.name.localeCompare(second.name),
-  );
-}
