@@ -65,7 +65,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/{.expo,dist,build,coverage,test-results,playwright-report}/',
     '{android,ios,server,screenshots}/',
-    'dev/{android,ios}/',
+    'dev/{android,ios,public}/',
     '**/*.generated.ts',
   ]),
   expoConfig,
@@ -91,7 +91,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|wasm)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Adapters use `async` without `await` so that a synchronous throw becomes a rejection.
       '@typescript-eslint/require-await': 'off',

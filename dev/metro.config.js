@@ -7,6 +7,5 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = ['app', 'assets', 'modules', 'node_modules', 'src'].map((directory) =>
   path.resolve(__dirname, '..', directory),
 );
-config.resolver.assetExts.push('wasm');
 
 module.exports = config;

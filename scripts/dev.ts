@@ -2,12 +2,14 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { DATABASE_URL, spawnApi, stopProcess, waitUntilHealthy } from './api-process';
+import { copyCanvasKit } from './copy-canvaskit';
 import { EXPO_CLI_PATH, EXPO_ENV, ROOT_DIRECTORY } from './project-paths';
 
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 function spawnExpo(): ChildProcess {
+  copyCanvasKit();
   const expoArguments = ['start', 'dev', '--dev-client', '--scheme', 'salpat', '--localhost'];
   return spawn(EXPO_CLI_PATH, [...expoArguments, ...process.argv.slice(2)], {
     cwd: ROOT_DIRECTORY,

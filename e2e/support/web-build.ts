@@ -7,12 +7,13 @@ import { createServer, type Server } from 'node:http';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { copyCanvasKit } from '../../scripts/copy-canvaskit';
 import { EXPO_CLI_PATH, EXPO_ENV, ROOT_DIRECTORY } from '../../scripts/project-paths';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 const FINGERPRINT_PATH = path.join(OUTPUT_DIRECTORY, 'source-fingerprint');
 const SOURCE_DIRECTORIES = ['app', 'assets', 'dev', 'modules', 'src'];
-const NON_SOURCE_PATTERN = /\.test\.tsx?$|[\\/](dist|\.expo|node_modules)[\\/]/;
+const NON_SOURCE_PATTERN = /\.test\.tsx?$|[\\/](dist|public|\.expo|node_modules)[\\/]/;
 
 const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css',
@@ -46,6 +47,7 @@ export async function exportWebBuild(): Promise<void> {
     const isCurrent = readFileSync(FINGERPRINT_PATH, 'utf8') === fingerprint;
     if (isCurrent || process.env.REUSE_BUILD === '1') return;
   }
+  copyCanvasKit();
   const exportOptions = ['--platform', 'web', '--no-minify', '--output-dir', OUTPUT_DIRECTORY];
   await promisify(execFile)(EXPO_CLI_PATH, ['export', ...exportOptions, 'dev'], {
     cwd: ROOT_DIRECTORY,

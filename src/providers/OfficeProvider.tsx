@@ -6,6 +6,7 @@ import type { CalendarTable } from '@/domain/bikram-sambat';
 import { hasPermission } from '@/domain/staff';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useApp } from '@/store/app-context';
+import { answerConfirmation } from '@/store/confirmation.store';
 import { useDatabaseQuery } from '@/store/database-hooks';
 import { OfficeContext } from '@/store/office-context';
 import type { Session } from '@/store/session.store';
@@ -38,6 +39,7 @@ export function OfficeProvider({ session, children }: OfficeProviderProps): Reac
       syncEngine.stop();
       queryClient.clear();
       dismissAllToasts();
+      answerConfirmation(false);
     };
   }, [syncEngine, queryClient]);
 

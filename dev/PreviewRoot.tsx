@@ -9,4 +9,4 @@ const MINIMUM_PANEL_WINDOW_WIDTH = 760;
  */
 const hasPanel = window.innerWidth >= MINIMUM_PANEL_WINDOW_WIDTH && !window.salpatLaunchOptions;
 
-export const DevRoot = hasPanel ? PreviewPage : PreviewApp;
+export const PreviewRoot = hasPanel ? PreviewPage : PreviewApp;

@@ -17,7 +17,7 @@ if (process.env.EXPO_PUBLIC_FAKE_PRINTER === '1') {
 }
 
 /** The development build on a phone: the real device, with test logins in place of Google. */
-export function DevRoot(): ReactElement {
+export function PhoneRoot(): ReactElement {
   return (
     <>
       <AppRoot services={services} />

@@ -1,4 +1,0 @@
-declare module '*.wasm' {
-  const assetModule: number;
-  export default assetModule;
-}
