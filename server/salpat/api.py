@@ -11,6 +11,9 @@ from salpat.closings.router import router as closings_router
 from salpat.core.error_handlers import ErrorResponse, register_error_handlers
 from salpat.health.router import router as health_router
 from salpat.installations.router import router as installations_router
+from salpat.member_import.errors import ImportFileError
+from salpat.member_import.router import handle_import_file_error
+from salpat.member_import.router import router as member_import_router
 from salpat.offices.router import router as offices_router
 from salpat.staff.router import router as staff_router
 from salpat.sync.router import router as sync_router
@@ -23,6 +26,7 @@ ROUTERS = (
     closings_router,
     health_router,
     installations_router,
+    member_import_router,
     offices_router,
     staff_router,
     sync_router,
@@ -41,6 +45,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     register_error_handlers(api)
+    api.exception_handler(ImportFileError)(handle_import_file_error)
     for router in ROUTERS:
         api.include_router(router)
     return api

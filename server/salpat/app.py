@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from salpat.api import create_api
 from salpat.auth.identity import IdTokenVerifier
+from salpat.core import limits
 from salpat.core.body_limit import BodyLimitMiddleware
 from salpat.core.clock import Clock, get_system_time
 from salpat.core.database import create_database_engine
@@ -21,7 +22,13 @@ from salpat.sync.listener import RevisionListener
 
 GZIP_LEVEL = 5
 MAX_BODY_BYTES = 64 * 1024
-MAX_BODY_BYTES_BY_PATH = {"/office/logo": 6 * 1024**2, "/sync/push": 16 * 1024**2}
+MAX_IMPORT_BODY_BYTES = limits.IMPORT_FILE_BYTES + MAX_BODY_BYTES
+MAX_BODY_BYTES_BY_PATH = {
+    "/member-imports": MAX_IMPORT_BODY_BYTES,
+    "/member-imports/preview": MAX_IMPORT_BODY_BYTES,
+    "/office/logo": 6 * 1024**2,
+    "/sync/push": 16 * 1024**2,
+}
 
 
 def create_app(

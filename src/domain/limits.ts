@@ -15,4 +15,6 @@ export const LIMITS = {
   copyCount: 9_999,
   banknoteCount: 99_999,
   pushBatchSize: 500,
+  importRowCount: 20_000,
+  importFileBytes: 8_000_000,
 } as const;

@@ -7,6 +7,7 @@ class ErrorCode(StrEnum):
     INVALID_REQUEST = "invalid_request"
     INVALID_IMAGE = "invalid_image"
     IMAGE_TOO_LARGE = "image_too_large"
+    INVALID_IMPORT_FILE = "invalid_import_file"
     BODY_TOO_LARGE = "body_too_large"
     INVALID_TOKEN = "invalid_token"  # noqa: S105
     INVALID_ID_TOKEN = "invalid_id_token"  # noqa: S105

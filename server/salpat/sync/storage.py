@@ -12,9 +12,9 @@ from salpat.bills.service import insert_bills, insert_voids
 from salpat.edits.schemas import EditBase
 from salpat.edits.service import EntitiesByKey, apply_edit, insert_edits
 from salpat.offices.revisions import allocate_revisions
-from salpat.records.bulk import RowValues, insert_rows
-from salpat.records.models import Document, StoredRecord
-from salpat.records.schemas import Record
+from salpat.records.bulk import insert_rows
+from salpat.records.log import Upload, create_log_row
+from salpat.records.models import StoredRecord
 from salpat.scans.schemas import Scan
 from salpat.scans.service import insert_scans
 from salpat.sync.admission import Admission
@@ -31,16 +31,17 @@ def store_new_records(
     records = list(admission.new_records.values())
     revisions = allocate_revisions(session, admission.uploader.office_id, len(records))
     records_by_revision = dict(zip(revisions, records, strict=True))
-    upload_values = {
-        "uploader_uid": admission.uploader.uid,
-        "installation_id": installation_id,
-        "received_at": now,
-    }
+    upload = Upload(
+        uploader_uid=admission.uploader.uid, installation_id=installation_id, received_at=now
+    )
     log_rows = []
     for revision, record in records_by_revision.items():
         document = admission.documents[record.id]
         document["acceptedRevision"] = revision
-        log_rows.append(create_log_row(record, document, revision) | upload_values)
+        log_row = create_log_row(record, document, revision, upload)
+        if isinstance(record, Bill):
+            log_row["pass_document"] = create_pass(record)
+        log_rows.append(log_row)
 
     edits = {key: row for key, row in records_by_revision.items() if isinstance(row, EditBase)}
     for revision, edit in edits.items():
@@ -51,19 +52,6 @@ def store_new_records(
     insert_bills(session, [record for record in records if isinstance(record, Bill)])
     insert_voids(session, [record for record in records if isinstance(record, BillVoid)])
     insert_scans(session, [record for record in records if isinstance(record, Scan)])
-
-
-def create_log_row(record: Record, document: Document, revision: int) -> RowValues:
-    return {
-        "id": record.id,
-        "office_id": record.office_id,
-        "type": record.record_type,
-        "revision": revision,
-        "retention_date": record.get_retention_date(),
-        "author_uid": record.get_author_uid(),
-        "document": document,
-        "pass_document": create_pass(record) if isinstance(record, Bill) else None,
-    }
 
 
 def store_reprints(

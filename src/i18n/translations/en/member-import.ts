@@ -1,1 +1,84 @@
-export const memberImport = {} as const;
+export const memberImport = {
+  title: 'Import members',
+  pickFile: 'Choose a file',
+  pickOtherFile: 'Choose another file',
+  shareTemplate: 'Share the template',
+  checking: 'Checking the file. Nothing is saved yet.',
+  refused: 'This file cannot be used',
+  addMembers_one: 'Add {{count}} member',
+  addMembers_other: 'Add {{count}} members',
+  guide: {
+    prepare: {
+      title: 'Choose your member register',
+      message: 'An Excel (.xlsx) or CSV UTF-8 file, up to {{rowLimit}} rows.',
+    },
+    check: { title: 'Check the preview', message: 'Nothing is saved until you say so.' },
+    add: { title: 'Add the new members', message: 'Importing again adds nobody twice.' },
+    columns: 'Columns',
+    columnsHint: 'Only the name is needed. Headings can be in Nepali or English, in any order.',
+  },
+  columns: {
+    memberNo: 'Member no.',
+    name: 'Name',
+    surname: 'Surname',
+    ward: 'Ward',
+    phone: 'Phone',
+    tole: 'Tole',
+    address: 'Address',
+  },
+  preview: {
+    groups: 'Rows',
+    new: { label: 'New', hint: 'These will be added as members.', empty: 'Nobody to add.' },
+    existing: {
+      label: 'Existing',
+      hint: 'These are already in your list and stay as they are.',
+      empty: 'None of these people is in your list yet.',
+    },
+    faulty: {
+      label: 'Faulty',
+      hint: 'These will be left out. Fix them in the file and import it again.',
+      empty: 'Every row can be read.',
+    },
+    row: 'Row {{rowNumber}}',
+    noName: 'No name',
+    moreRows: 'And {{rowCount}} more',
+    ignoredHeaders: 'Columns left out: {{names}}',
+    ignoredSheets: 'Sheets left out, with no Name column: {{names}}',
+  },
+  done: {
+    title_one: '{{count}} member added',
+    title_other: '{{count}} members added',
+    message: 'They reach every counter phone at its next sync.',
+    existing: 'Already in the list',
+    faulty: 'Faulty rows left out',
+    showCustomers: 'See customers',
+  },
+  fileCauses: {
+    too_large:
+      'It holds too much. Copy only the member columns into a new file under {{megabyteLimit}} MB.',
+    too_many_rows: 'It has more than {{rowLimit}} rows. Split it into smaller files.',
+    legacy_workbook:
+      'It is an old Excel (.xls) file, or it has a password. Save it as .xlsx with no password.',
+    unreadable_workbook: 'It is damaged or not an Excel workbook. Open it and save it as .xlsx.',
+    not_utf8: 'It is not an Excel (.xlsx) or CSV UTF-8 file. In Excel, use Save As and pick one.',
+    bad_quotes: 'Row {{rowNumber}} has a stray quotation mark ("). Remove it and try again.',
+    no_name_column:
+      'No column is headed “Name” or “नाम”. Add that heading in Unicode, not Preeti, or use the template.',
+    repeated_column:
+      '“{{header}}” in row {{rowNumber}} means the same as an earlier column. Delete one of the two.',
+    no_rows: 'It has no members. Put one member in each row under the headings.',
+  },
+  rowCauses: {
+    missing_name: 'The name is missing.',
+    invalid_name: '“{{value}}” is not a name.',
+    invalid_phone: '“{{value}}” is not a phone number.',
+    too_long: '{{column}} is too long.',
+    rounded_number: '{{column}} was cut short to {{value}}. Set the column to Text and retype it.',
+    date_value: '{{column}} has turned into a date. Set the column to Text and retype it.',
+    formula_error: '{{column}} shows the formula error {{value}}',
+    lost_characters: '{{column}} lost its Nepali letters. Save the original file as .xlsx.',
+    extra_cells: 'It has more cells than headings. Look for an extra comma.',
+    repeated_row: 'Same person as row {{rowNumber}}. If not, give each a member number.',
+    member_no_taken: '{{value}} already has this member number.',
+  },
+} as const;
