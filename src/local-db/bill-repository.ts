@@ -44,6 +44,7 @@ export class BillRepository {
     const sequence = this.counter.getNextSequence(businessDate);
     const bill = createBill(formatBillNumber({ officeCode, deviceShort, businessDate, sequence }));
     this.context.changes.runBatch(() => {
+      this.metadata.set('deviceShort', deviceShort);
       this.metadata.set('lastBill', { id: bill.id, isShown: false });
       this.context.outbox.save({ type: 'bill', data: bill });
       this.addToTakings(bill, businessDate);
@@ -73,6 +74,19 @@ export class BillRepository {
     if (lastBill?.id === id && !lastBill.isShown) {
       this.metadata.set('lastBill', { id, isShown: true });
     }
+  }
+
+  /** Returns the highest sequence that this phone has used on `businessDate`, or 0. */
+  getLastSequence(businessDate: string): number {
+    return this.counter.getNextSequence(businessDate) - 1;
+  }
+
+  /** Returns the business dates that have bills. */
+  listDates(): string[] {
+    const pendingDates = this.context.outbox
+      .listRecords('bill')
+      .map((bill) => getBusinessDate(new Date(bill.createdAt)));
+    return [...new Set([...this.table.listDates(), ...pendingDates])];
   }
 
   listByDate(businessDate: string): Bill[] {

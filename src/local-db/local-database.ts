@@ -52,7 +52,7 @@ export class LocalDatabase {
     this.chhapans = new ChhapanRepository(context, this.bills, this.voids);
     this.passes = new PassRepository(context);
     this.scans = new ScanRepository(context);
-    this.closings = new ClosingRepository(context);
+    this.closings = new ClosingRepository(context, this.metadata, this.bills, this.voids);
   }
 
   getCalendarTable(): CalendarTable {

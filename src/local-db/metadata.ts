@@ -8,6 +8,8 @@ const PARTITION = 'metadata';
 export interface MetadataValues {
   formatVersion: number;
   installationId: string;
+  /** The device part of the numbers of the bills made on this phone. */
+  deviceShort: string;
   cursor: string;
   /** The latest `serverTime` that the server reported. */
   serverTime: string;

@@ -23,6 +23,7 @@ export async function pruneDatabase(database: LocalDatabase, serverTime: Date): 
   const isReferencedByOutbox = (billId: string): boolean =>
     outbox.get(billId) !== undefined || outbox.listRecords('void', billId).length > 0;
 
+  closings.prune(cutoffDate);
   await pruneTable(
     bills.table,
     cutoffDate,
@@ -35,9 +36,6 @@ export async function pruneDatabase(database: LocalDatabase, serverTime: Date): 
     if (isOld(createdAt) && isCodeOld(codeId) && bills.get(billId) === undefined) {
       voids.removeAccepted(id);
     }
-  }
-  for (const closing of closings.table.list()) {
-    if (isOld(closing.createdAt)) closings.table.remove(closing.id);
   }
   changes.publish('bills', 'passes', 'scans', 'voids', 'closings');
 }

@@ -1,1 +1,3 @@
+export { AttentionDetailScreen } from './AttentionDetailScreen';
+export { AttentionListScreen } from './AttentionListScreen';
 export { useAttentionCount } from './use-attention-count';

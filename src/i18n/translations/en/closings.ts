@@ -1,1 +1,60 @@
-export const closings = {} as const;
+export const closings = {
+  title: 'Day closings',
+  empty: {
+    title: 'No closings yet',
+    message: 'After the last sale, count the cash and close the day.',
+  },
+  history: {
+    more: 'Show older closings',
+    offline: 'Connect to see closings older than 7 days.',
+    failed: 'Could not load older closings',
+  },
+  unsent: 'Not sent',
+  unsentBills: '{{count}} not sent',
+  voidedBills: '{{count}} voided',
+  result: 'Counted {{counted}}, expected {{expected}}.',
+  balance: { short: 'Short by {{amount}}', balanced: 'Cash matches', over: 'Over by {{amount}}' },
+  fields: {
+    openingCash: 'Opening cash',
+    cashSales: 'Cash sales',
+    digitalSales: 'Digital sales',
+    totalSales: 'Total sales',
+    expectedCash: 'Expected cash',
+    countedCash: 'Counted cash',
+    billCount: 'Bills',
+    firstBill: 'First bill',
+    lastBill: 'Last bill',
+    voidCount: 'Voided bills',
+    unsentCount: 'Bills not sent',
+    phone: 'Phone',
+  },
+  lateVoids: {
+    notice_one: '{{count}} bill of an earlier closing has been voided since.',
+    notice_other: '{{count}} bills of earlier closings have been voided since.',
+    refund: 'A refund of {{amount}} from this drawer would show as short.',
+  },
+  close: {
+    title: 'Close the day',
+    openingCashHint: 'What was in the drawer before the first bill.',
+    method: 'How to count the cash',
+    typeAmount: 'Type total',
+    countNotes: 'Count notes',
+    confirmation:
+      'You are closing with {{amount}} in cash. This cannot be changed later. New sales go into your next closing.',
+    confirm: 'Close now',
+    countAgain: 'Count again',
+    wrongDate: 'Correct the date on this phone before you close the day.',
+    empty: {
+      title: 'Nothing to close',
+      message: 'You have no bills on this phone that are waiting for a closing.',
+      action: 'See closings',
+    },
+  },
+  slip: {
+    title: 'Cash handover',
+    handedOverBy: 'Handed over by',
+    receivedBy: 'Received by',
+    print: 'Print slip',
+    printFailed: 'The closing is saved, but its slip did not print.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { AttentionDetailScreen as default } from '@/features/attention';

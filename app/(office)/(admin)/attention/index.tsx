@@ -1,0 +1,1 @@
+export { AttentionListScreen as default } from '@/features/attention';

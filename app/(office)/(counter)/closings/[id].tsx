@@ -1,0 +1,1 @@
+export { ClosingDetailScreen as default } from '@/features/closings';

@@ -1,0 +1,1 @@
+export { ClosingListScreen as default } from '@/features/closings';

@@ -1,0 +1,26 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+export interface PagingStatus {
+  state: 'loading' | 'offline' | 'failed' | 'partial' | 'complete';
+  error: unknown;
+  /** Fetches the next page, or repeats the request that failed. */
+  fetchMore: () => void;
+}
+
+/** Describes how much of a list has been read from the server. */
+export function getPagingStatus(query: UseInfiniteQueryResult, isOnline: boolean): PagingStatus {
+  const { data, error, isFetching, hasNextPage, isRefetchError, fetchNextPage, refetch } = query;
+
+  function getState(): PagingStatus['state'] {
+    if (isFetching) return 'loading';
+    if (data !== undefined && !hasNextPage && error === null) return 'complete';
+    if (!isOnline) return 'offline';
+    return error === null ? 'partial' : 'failed';
+  }
+
+  return {
+    state: getState(),
+    error,
+    fetchMore: () => void (hasNextPage && !isRefetchError ? fetchNextPage() : refetch()),
+  };
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Banner, Card, KeyValueRow } from '@/design-system';
+import type { ClosingSummary } from '@/domain/closings';
+import { useFormatter, useTranslation } from '@/i18n';
+
+import { createBillRows, describeLateVoids } from './closing-text';
+
+export function BillSummaryCard({ summary }: { summary: ClosingSummary }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <Card>
+      {createBillRows(summary, t, formatter).map((row) => (
+        <KeyValueRow key={row.label} {...row} />
+      ))}
+    </Card>
+  );
+}
+
+export function LateVoidBanner({ summary }: { summary: ClosingSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const message = describeLateVoids(summary, t, useFormatter());
+  return message === null ? null : <Banner icon="cash-refund" message={message} />;
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+
+import { ClockBanner } from '@/components/ClockBanner';
+import { FormAmountField, removeGrouping, useSchemaForm } from '@/components/form';
+import { goBack, useDiscardGuard } from '@/components/navigation';
+import { Button, Column, Row, Screen, StateView, Text } from '@/design-system';
+import { calculateExpectedCash, type CashCount, type ClosingSummary } from '@/domain/closings';
+import { useFormatter, useTranslation } from '@/i18n';
+import { useOffice } from '@/store/office-context';
+
+import { BalanceBadge } from './BalanceBadge';
+import { BillSummaryCard, LateVoidBanner } from './BillSummary';
+import {
+  cashCountSchema,
+  type CashCountValues,
+  createCashCountValues,
+  parseOpeningCash,
+} from './cash-count-form';
+import { CountedCashFields } from './CountedCashFields';
+import { TakingsCard } from './TakingsCard';
+import { useCloseDay } from './use-close-day';
+import { useLocalClosings, useOpenSummary } from './use-closings';
+
+interface RunningBalanceProps {
+  control: Control<CashCountValues, unknown, CashCount>;
+  cashTotal: number;
+}
+
+/** Stays above the keyboard, so the clerk sees the difference while counting. */
+function RunningBalance({ control, cashTotal }: RunningBalanceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const values = useWatch({ control });
+  const openingCash = parseOpeningCash(values.openingCash ?? '') ?? 0;
+  const cashCount = cashCountSchema.safeParse(values).data;
+  const hasCounted = cashCount && (values.method === 'amount' || cashCount.countedCash > 0);
+  return (
+    <Row justify="space-between" gap="xs" wraps>
+      <Column gap="none" accessible>
+        <Text preset="caption" color="muted">
+          {t('closings.fields.expectedCash')}
+        </Text>
+        <Text preset="title" color="primary">
+          {formatMoney(calculateExpectedCash({ openingCash, cashTotal }))}
+        </Text>
+      </Column>
+      {hasCounted && <BalanceBadge figures={{ ...cashCount, cashTotal }} />}
+    </Row>
+  );
+}
+
+function CloseDayForm({ summary }: { summary: ClosingSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmountCompact } = useFormatter();
+  const { staff, deviceShort } = useOffice().session;
+  const previousClosing = useLocalClosings().find(
+    (closing) => closing.clerkUid === staff.uid && closing.deviceShort === deviceShort,
+  );
+  const { control, formState, handleSubmit } = useSchemaForm(
+    cashCountSchema,
+    createCashCountValues(removeGrouping(formatAmountCompact(previousClosing?.openingCash ?? 0))),
+  );
+  const closeDay = useCloseDay(useDiscardGuard(formState.isDirty));
+
+  return (
+    <Screen
+      title={t('closings.close.title')}
+      subtitle={staff.name}
+      onBack={goBack}
+      footer={
+        <>
+          <RunningBalance control={control} cashTotal={summary.cashTotal} />
+          <Button
+            icon="cash-lock"
+            label={t('closings.close.title')}
+            onPress={() => void handleSubmit(closeDay)()}
+          />
+        </>
+      }
+    >
+      <ClockBanner />
+      <TakingsCard summary={summary} />
+      <LateVoidBanner summary={summary} />
+      <FormAmountField
+        control={control}
+        name="openingCash"
+        label={t('closings.fields.openingCash')}
+        hint={t('closings.close.openingCashHint')}
+      />
+      <CountedCashFields control={control} />
+      <BillSummaryCard summary={summary} />
+    </Screen>
+  );
+}
+
+export function CloseDayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const summary = useOpenSummary();
+  // A saved closing empties the summary while the form is still leaving the screen.
+  const [initialSummary] = useState(summary);
+  if (summary.firstBillNo !== null) return <CloseDayForm summary={summary} />;
+  if (initialSummary.firstBillNo !== null) return <CloseDayForm summary={initialSummary} />;
+  return (
+    <Screen title={t('closings.close.title')} onBack={goBack}>
+      <StateView
+        icon="cash-check"
+        title={t('closings.close.empty.title')}
+        message={t('closings.close.empty.message')}
+        action={{
+          label: t('closings.close.empty.action'),
+          onPress: () => router.dismissTo('/closings'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { CloseDayScreen } from './CloseDayScreen';
+export { ClosingDetailScreen } from './ClosingDetailScreen';
+export { ClosingListScreen } from './ClosingListScreen';
