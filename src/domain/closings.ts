@@ -1,6 +1,6 @@
 import { PAISA_PER_RUPEE } from './money';
 
-/** Face values in rupees, largest first. The notes and coins of 1 and 2 share a row. */
+/** Face values in rupees, largest first. */
 export const DENOMINATIONS = [1000, 500, 100, 50, 20, 10, 5, 2, 1] as const;
 
 export interface BanknoteCount {

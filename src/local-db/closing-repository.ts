@@ -84,7 +84,10 @@ export class ClosingRepository {
       .filter((date) => date < cutoffDate)
       .flatMap((date) => this.bills.listByDate(date))
       .filter((bill) => this.isFromThisPhone(bill));
-    const clerkUids = new Set([...this.ledgers.listIds(), ...oldBills.map((bill) => bill.clerkUid)]);
+    const clerkUids = new Set([
+      ...this.ledgers.listIds(),
+      ...oldBills.map((bill) => bill.clerkUid),
+    ]);
     for (const id of clerkUids) {
       const ledger = this.countOwnBills(id, this.readLedger(id), oldBills);
       this.ledgers.put({ id, ledger, closingId: null });

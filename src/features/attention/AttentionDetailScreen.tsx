@@ -39,7 +39,7 @@ const ICON_SIZE = 48;
 
 /** The server deletes an unreviewed item once later records resolve it. */
 function isResolvedError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
+  return error instanceof ApiError && error.failure === 'not_found';
 }
 
 function ReviewBanner({ item }: { item: AttentionItem }): ReactElement | null {
@@ -47,7 +47,7 @@ function ReviewBanner({ item }: { item: AttentionItem }): ReactElement | null {
   const { formatDateTime } = useFormatter();
   if (item.reviewedAt === null) return null;
   const message = t('attention.review.author', {
-    name: item.reviewerName,
+    name: item.reviewerName ?? '',
     time: formatDateTime(item.reviewedAt),
   });
   if (item.status === 'open') {

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { getPagingStatus, type PagingStatus } from '@/components/paging-status';
 import {
   type BillHistoryFilter,
   fetchBillHistory,
@@ -9,12 +10,8 @@ import {
 import { useOffice } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
 
-export interface ServerBills {
+export interface ServerBills extends PagingStatus {
   serverBills: ServerBill[];
-  state: 'loading' | 'offline' | 'failed' | 'partial' | 'complete';
-  error: unknown;
-  /** Fetches the next page, or repeats the request that failed. */
-  fetchMore: () => void;
 }
 
 const FIRST_CURSOR: string | undefined = undefined;
@@ -23,7 +20,7 @@ const FIRST_CURSOR: string | undefined = undefined;
 export function useServerBills(filter: BillHistoryFilter | null): ServerBills {
   const { api, database } = useOffice();
   const { isOnline } = useSyncStatus();
-  const { data, error, isFetching, hasNextPage, isRefetchError, fetchNextPage, refetch } =
+  const query =
     useInfiniteQuery({
       queryKey: ['billHistory', filter],
       queryFn: ({ pageParam }) => filter && fetchBillHistory(api, filter, pageParam),
@@ -31,20 +28,14 @@ export function useServerBills(filter: BillHistoryFilter | null): ServerBills {
       getNextPageParam: (page) => page?.nextCursor,
       enabled: filter !== null && isOnline,
     });
+  const { data, fetchNextPage } = query;
   const serverBills = useMemo(
     () => data?.pages.flatMap((page) => page?.serverBills ?? []) ?? [],
     [data],
   );
 
-  function getState(): ServerBills['state'] {
-    if (filter === null) return 'complete';
-    if (isFetching) return 'loading';
-    if (data !== undefined && !hasNextPage && error === null) return 'complete';
-    if (!isOnline) return 'offline';
-    return error === null ? 'partial' : 'failed';
-  }
-
-  const state = getState();
+  const status = getPagingStatus(query, isOnline);
+  const state = filter === null ? 'complete' : status.state;
   const isDayFilter = filter !== null && 'date' in filter;
   useEffect(() => {
     if (state !== 'partial') return;
@@ -55,10 +46,5 @@ export function useServerBills(filter: BillHistoryFilter | null): ServerBills {
     }
   }, [state, data, isDayFilter, database, fetchNextPage]);
 
-  return {
-    serverBills,
-    state,
-    error,
-    fetchMore: () => void (hasNextPage && !isRefetchError ? fetchNextPage() : refetch()),
-  };
+  return { ...status, state, serverBills };
 }

@@ -14,7 +14,10 @@ export function TakingsCard({ summary }: { summary: ClosingSummary }): ReactElem
     const number = parseBillNumber(billNo ?? '');
     return number ? formatDate(number.businessDate, 'short') : [];
   });
-  const captions = [[...new Set(dates)].join(' – '), t('common.counts.bills', { count: billCount })];
+  const captions = [
+    [...new Set(dates)].join(' – '),
+    t('common.counts.bills', { count: billCount }),
+  ];
   return (
     <HeroCard>
       <Text preset="caption" color="onHeaderMuted">

@@ -65,7 +65,13 @@ export function createClosingDocument(
     language: settings.language,
     blocks: [
       ...createOfficeHeader(office, logo, t),
-      { type: 'text', text: t('closings.slip.title'), size: 'large', isBold: true, align: 'center' },
+      {
+        type: 'text',
+        text: t('closings.slip.title'),
+        size: 'large',
+        isBold: true,
+        align: 'center',
+      },
       createRow(
         formatPaperDate(date, convertToBikramSambat(date, calendarTable), locale),
         formatter.formatTime(closing.createdAt),

@@ -5,7 +5,8 @@ import { type Accepted, decodeRows } from './wire-format';
 
 const PAGE_SIZE = 100;
 
-export type BillHistoryFilter = { billId: string } | { customerId: string } | { chhapanId: string } | { date: string };
+export type BillHistoryFilter =
+  { billId: string } | { customerId: string } | { chhapanId: string } | { date: string };
 
 export interface ServerBill {
   bill: Accepted<Bill>;
