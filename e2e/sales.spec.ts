@@ -8,6 +8,7 @@ import {
   sellProduct,
   TIMBER_FIELDS,
 } from './support/counter';
+import { SMALL_PHONE_VIEWPORT } from './support/fixtures';
 
 async function createGrassOffice(): ReturnType<typeof createOffice> {
   const office = await createOffice();
@@ -122,11 +123,11 @@ for (const connection of ['online', 'offline']) {
   });
 }
 
-test('3 bhari take 3 taps from the Sell tab, and each further bhari takes 2', async ({
+test('on a small phone, 3 bhari take 3 taps from the Sell tab, and each further bhari 2', async ({
   openPhone,
 }) => {
   const office = await createGrassOffice();
-  const phone = await openPhone({ email: office.clerk1.email });
+  const phone = await openPhone({ email: office.clerk1.email, viewport: SMALL_PHONE_VIEWPORT });
   const firstSaleTaps = [getRadio(phone, /Grass/), getRadio(phone, '3'), getSaveButton(phone)];
   const repeatSaleTaps = [phone.getButton('Sell Grass again'), getSaveButton(phone)];
 
@@ -139,4 +140,20 @@ test('3 bhari take 3 taps from the Sell tab, and each further bhari takes 2', as
   await expect
     .poll(async () => (await office.admin.pullRows()).sales.map(({ total }) => total).sort())
     .toEqual([15_000, 5_000, 5_000]);
+});
+
+test('on a small phone, a measured log fills the quantity', async ({ openPhone }) => {
+  const office = await createOffice();
+  await office.addProduct(TIMBER_FIELDS);
+  const phone = await openPhone({ email: office.clerk1.email, viewport: SMALL_PHONE_VIEWPORT });
+  await getRadio(phone, /Sal wood/).click();
+  await phone.getButton('Measure').click();
+
+  await phone.page.getByLabel('Girth (in)').fill('48');
+  await phone.page.getByLabel('Length (ft)').fill('10');
+  await phone.getButton('Add another size').click();
+  await expect(phone.getButton('Use volume, 10 cft')).toBeInViewport({ ratio: 1 });
+  await phone.getButton('Use volume').click();
+
+  await expect(getSaveButton(phone)).toContainText('Rs 18,000.00');
 });

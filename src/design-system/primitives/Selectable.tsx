@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { playHaptic } from '../haptics';
 import { createStyles } from '../theme';
@@ -6,6 +7,8 @@ import type { Kind } from '../tokens/kinds';
 import { KindIcon } from './IconCircle';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from './Text';
+
+const COMPACT_ICON_SIZE = 36;
 
 interface SelectableProps extends SpringPressableProps {
   /** Makes the control a radio button; leave it undefined for a plain button. */
@@ -41,22 +44,34 @@ interface KindTileProps extends Pick<
   kind: Kind;
   title: string;
   caption?: string;
+  /** Puts a smaller icon beside the text, for half the height. */
+  isCompact?: boolean;
 }
 
 /** A product or ticket type in a grid; `style` sets its width. */
-export function KindTile({ kind, title, caption, style, ...props }: KindTileProps): ReactElement {
+export function KindTile({
+  kind,
+  title,
+  caption,
+  isCompact = false,
+  style,
+  ...props
+}: KindTileProps): ReactElement {
   const styles = useStyles();
+  const align = isCompact ? 'left' : 'center';
   return (
-    <Selectable {...props} style={[styles.tile, style]}>
-      <KindIcon kind={kind} />
-      <Text preset="label" align="center" numberOfLines={2} style={styles.tileText}>
-        {title}
-      </Text>
-      {caption ? (
-        <Text preset="caption" color="muted" align="center" style={styles.tileText}>
-          {caption}
+    <Selectable {...props} style={[styles.tile, isCompact && styles.compactTile, style]}>
+      <KindIcon kind={kind} size={isCompact ? COMPACT_ICON_SIZE : undefined} />
+      <View style={isCompact ? styles.compactTileTexts : styles.tileTexts}>
+        <Text preset="label" align={align} numberOfLines={2}>
+          {title}
         </Text>
-      ) : null}
+        {caption ? (
+          <Text preset="caption" color="muted" align={align}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
     </Selectable>
   );
 }
@@ -86,5 +101,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
   },
-  tileText: { alignSelf: 'stretch' },
+  tileTexts: { alignSelf: 'stretch', gap: 2 },
+  compactTile: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
+  compactTileTexts: { flex: 1 },
 }));

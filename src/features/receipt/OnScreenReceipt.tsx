@@ -3,17 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { goBack } from '@/components/navigation';
 import { PaperView } from '@/components/PaperView';
-import {
-  Column,
-  createStyles,
-  Icon,
-  IconButton,
-  Row,
-  Screen,
-  Text,
-  ThemeProvider,
-  useTheme,
-} from '@/design-system';
+import { Column, IconButton, Row, Screen, ThemeProvider, useTheme } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import type { PaperDocument } from '@/printing';
 
@@ -43,13 +33,15 @@ function FittedPaper(props: { document: PaperDocument; maxHeight: number }): Rea
 
 function OnScreenReceiptContent({ receipt, changeDuePaisa }: ReceiptLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(0);
   const { bill, document, isNew } = receipt;
   return (
     <Screen
       testID="receipt"
       body="list"
+      title={t(`receipt.saved.${bill.type}`)}
+      subtitle={t('receipt.photographHint')}
+      actions={<ReceiptMenu receipt={receipt} />}
       onBack={isNew ? undefined : goBack}
       footer={
         <>
@@ -68,21 +60,11 @@ function OnScreenReceiptContent({ receipt, changeDuePaisa }: ReceiptLayoutProps)
           </Row>
         </>
       }
-      contentStyle={styles.content}
+      contentStyle={{ paddingTop: 0 }}
     >
-      <Row gap="sm" justify="center">
-        <Icon name="camera-outline" size={20} color="primary" />
-        <Text role="heading" preset="label" color="primary" style={styles.hint}>
-          {t('receipt.photographHint')}
-        </Text>
-      </Row>
       <RejectionBanner billId={bill.id} />
-      <ScrollView
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollView onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
         <FittedPaper document={document} maxHeight={viewportHeight} />
-        <ReceiptMenu receipt={receipt} />
       </ScrollView>
     </Screen>
   );
@@ -96,9 +78,3 @@ export function OnScreenReceipt(props: ReceiptLayoutProps): ReactElement {
     </ThemeProvider>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.sm, paddingTop: 0 },
-  hint: { flexShrink: 1 },
-  scrollContent: { gap: spacing.md, paddingBottom: spacing.sm },
-}));

@@ -1,4 +1,5 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { Button, type IconName, StatusPill, type Tone } from '@/design-system';
 import type { Bill, PrintState } from '@/domain/bills';
@@ -39,14 +40,14 @@ export function PrintStatusPill({ bill }: { bill: Bill }): ReactElement {
 }
 
 /** Prints the original of a bill that no printer has been sent, and otherwise a copy. */
-export function PrintButton({ bill }: { bill: Bill }): ReactElement {
+export function PrintButton({ bill, style }: { bill: Bill; style: ViewStyle }): ReactElement {
   const { t } = useTranslation();
   const printBill = usePrintBill();
   const state = usePrintState(bill);
   const isOriginal = state === 'unprinted';
   return (
     <Button
-      fills
+      style={style}
       variant="secondary"
       icon="printer-outline"
       label={t(isOriginal ? 'receipt.printOriginal' : 'receipt.reprint')}

@@ -22,7 +22,7 @@ import { ChangeDueCard } from './ChangeDueCard';
 import { goHome, NextBillButton } from './NextBillButton';
 import { PrintButton, PrintStatusPill } from './PrintControls';
 import { ReceiptMenu } from './ReceiptMenu';
-import { RejectionBanner } from './SyncState';
+import { RejectionBanner, SyncStateCaption } from './SyncState';
 import type { Receipt, ReceiptLayoutProps } from './use-receipt';
 
 /** How far the paper reaches up over the header. */
@@ -87,26 +87,27 @@ export function PrintedReceipt({ receipt, changeDuePaisa }: ReceiptLayoutProps):
       contentStyle={styles.content}
       footer={
         <>
-          <Row gap="sm" align="stretch">
-            {hasPrinter && <PrintButton bill={bill} />}
+          {!billVoid && <ChangeDueCard changeDuePaisa={changeDuePaisa} />}
+          <Row gap="sm">
+            {hasPrinter && <PrintButton bill={bill} style={styles.secondaryButton} />}
             <Button
-              fills
+              style={styles.secondaryButton}
               variant="secondary"
               icon="home-outline"
               label={t('receipt.home')}
               onPress={() => goHome(bill)}
             />
+            <ReceiptMenu receipt={receipt} />
           </Row>
           <NextBillButton bill={bill} />
         </>
       }
     >
       <RejectionBanner billId={bill.id} />
-      {!billVoid && <ChangeDueCard changeDuePaisa={changeDuePaisa} />}
       <View style={styles.paper}>
         <PaperView document={document} />
       </View>
-      <ReceiptMenu receipt={receipt} />
+      <SyncStateCaption billId={bill.id} />
     </Screen>
   );
 }
@@ -131,6 +132,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   texts: { maxWidth: '100%' },
   voidedTotal: { textDecorationLine: 'line-through' },
+  secondaryButton: { flex: 1, paddingHorizontal: spacing.xs },
   content: { paddingTop: 0 },
   paper: { paddingHorizontal: spacing.sm },
 }));

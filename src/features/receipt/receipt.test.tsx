@@ -1,7 +1,7 @@
 import type { Bill } from '@/domain/bills';
 import * as billDocuments from '@/printing/documents/bill-document';
 import { buildProduct, buildSale, buildTicket, buildTicketType } from '@test/factories';
-import { act, advanceTime, fireEvent, screen } from '@test/render-app';
+import { act, advanceTime, screen } from '@test/render-app';
 import {
   listSales,
   PRINT_DURATION_MS,
@@ -51,17 +51,14 @@ it('saves the next sale while a bill prints', async () => {
 it('changes no past bill or reprint after a price edit', async () => {
   const grass = buildProduct();
   const { database, device } = await renderCounter({}, [grass]);
-  const reprintBill = async () => {
-    await advanceTime(PRINT_DURATION_MS);
-    await pressButton('Reprint');
-    await advanceTime(PRINT_DURATION_MS);
-  };
   const createBillDocument = jest.spyOn(billDocuments, 'createBillDocument');
   await sellGrass();
+  await advanceTime(PRINT_DURATION_MS);
 
   const editedGrass = { ...grass, revision: 999, nameEn: 'Fodder', unitPrice: 9_000 };
   await act(async () => database.storeServerRows({ products: [editedGrass] }));
-  await reprintBill();
+  await pressButton('Reprint');
+  await advanceTime(PRINT_DURATION_MS);
 
   const copyIndex = createBillDocument.mock.calls.findIndex(([, { copyNumber }]) => copyNumber);
   const copyText = JSON.stringify(createBillDocument.mock.results[copyIndex]?.value);
@@ -85,6 +82,7 @@ it('shares the bill as a PDF named by its number', async () => {
   const sale = buildSale();
   const { device } = await renderReceipt(sale, 'clerk');
 
+  await pressButton('More actions');
   await pressButton(/Share as PDF/);
 
   expect(device.state.sharedPdfs).toEqual([
@@ -105,16 +103,18 @@ it('gives the reason when the server rejects the bill', async () => {
 it('offers no void to a clerk', async () => {
   await renderReceipt(buildSale(), 'clerk');
 
+  await pressButton('More actions');
+
   expect(screen.queryByRole('button', { name: /Void bill/ })).toBeNull();
 });
 
 it('shows a bill that an admin voids as voided, without its QR code', async () => {
   const { t } = await renderReceipt(buildSale(), 'admin');
 
+  await pressButton('More actions');
   await pressButton(/Void bill/);
   await pressRadio(t('bills.void.reasons.mistake'));
-  fireEvent.press(screen.getByLabelText(t('bills.void.submit')));
-  await advanceTime(100);
+  await pressButton(t('bills.void.submit'));
 
   expect(screen.getByText('Voided')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/QR code/)).toBeNull();

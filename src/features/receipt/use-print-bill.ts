@@ -19,7 +19,7 @@ export function usePrintBill(): PrintBill {
     ({ id, billNo }, version) =>
       void printWithFeedback(t, {
         key: id,
-        failureTitle: t('receipt.print.billFailureTitle', {
+        failureTitle: t(`receipt.print.billFailureTitles.${version}`, {
           sequence: formatDigits(getSequenceText(billNo)),
         }),
         print: () => (version === 'copy' ? printQueue.reprintBill(id) : printQueue.printBill(id)),

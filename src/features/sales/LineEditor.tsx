@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, createStyles, Icon, Stepper, Text } from '@/design-system';
 import { LIMITS } from '@/domain/limits';
 import { THOUSANDTHS_PER_UNIT } from '@/domain/quantity';
+import { isChhapanRequired } from '@/domain/sale';
 import { useFormatter, useTranslation } from '@/i18n';
 
 import { ChhapanRow } from './ChhapanRow';
@@ -14,6 +15,7 @@ import { useLineErrorText, useResolvedSale } from './use-resolved-sale';
 
 /** The quantity card's usual height, so that the tiles stay under the thumb when it appears. */
 const PROMPT_HEIGHT = 134;
+const NO_BREAK_SPACE = '\u00A0';
 
 function ActiveLineEditor({ line }: { line: ResolvedLine }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ function ActiveLineEditor({ line }: { line: ResolvedLine }): ReactElement {
   const errorText = useLineErrorText(line);
   const { product, qtyThousandths, unitPrice, isMemberPrice, error } = line;
   const isTimber = product.unit === 'cft';
-  const calculation = `${formatQuantity(qtyThousandths)} × ${formatMoney(unitPrice)}`;
+  const calculation = `${formatQuantity(qtyThousandths)} × ${formatMoney(unitPrice).replace(' ', NO_BREAK_SPACE)}`;
 
   return (
     <>
@@ -46,7 +48,7 @@ function ActiveLineEditor({ line }: { line: ResolvedLine }): ReactElement {
             error={error?.field === 'quantity' ? errorText : undefined}
           />
         </View>
-        <QuantityChips unit={product.unit} />
+        {!isChhapanRequired(product) && <QuantityChips unit={product.unit} />}
         {isTimber && <TimberShortcuts availableCftThousandths={line.availableCftThousandths} />}
       </Card>
     </>

@@ -11,9 +11,17 @@ import { useDraftCustomer } from './use-draft-customer';
 
 /** The window width, at normal text size, that one column needs. */
 const MIN_COLUMN_WIDTH = 104;
-const MIN_COLUMN_COUNT = 2;
+const MIN_COMPACT_COLUMN_WIDTH = 156;
 
-const ProductTile = memo(function ProductTile({ product }: { product: Product }): ReactElement {
+interface ProductTileProps {
+  product: Product;
+  isCompact: boolean;
+}
+
+const ProductTile = memo(function ProductTile({
+  product,
+  isCompact,
+}: ProductTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoneyCompact, formatName } = useFormatter();
   const styles = useStyles();
@@ -25,6 +33,7 @@ const ProductTile = memo(function ProductTile({ product }: { product: Product })
       kind={product.kind}
       title={formatName(product)}
       caption={`${formatMoneyCompact(unitPrice)} / ${t(`common.units.${product.unit}`)}`}
+      isCompact={isCompact}
       isSelected={isSelected}
       onPress={() => selectProduct(product.id)}
       style={styles.tile}
@@ -32,17 +41,23 @@ const ProductTile = memo(function ProductTile({ product }: { product: Product })
   );
 });
 
+/** One row of tall tiles, or compact ones when the products need more rows. */
 export function ProductGrid({ products }: { products: readonly Product[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.min(products.length, Math.max(MIN_COLUMN_COUNT, fittingCount));
+  const scaledWidth = width / fontScale;
+  const isCompact = products.length * MIN_COLUMN_WIDTH > scaledWidth;
+  const columnCount = isCompact
+    ? Math.max(1, Math.floor(scaledWidth / MIN_COMPACT_COLUMN_WIDTH))
+    : products.length;
+  // Just under an equal share, so that rounding never wraps the last column.
+  const cellStyle = [styles.cell, { width: `${99.99 / columnCount}%` } as const];
   return (
     <View role="radiogroup" aria-label={t('sales.products')} style={styles.grid}>
       {products.map((product) => (
-        <View key={product.id} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
-          <ProductTile product={product} />
+        <View key={product.id} style={cellStyle}>
+          <ProductTile product={product} isCompact={isCompact} />
         </View>
       ))}
     </View>

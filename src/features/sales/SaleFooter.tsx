@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button, IconButton, playHaptic, Row } from '@/design-system';
 import { LIMITS } from '@/domain/limits';
@@ -21,6 +22,12 @@ export function SaleFooter(): ReactElement {
   const shownSale = useResolvedSale();
   const hasActiveLine = useSaleDraft((draft) => draft.activeIndex !== null);
 
+  function revealErrors(): void {
+    playHaptic('error');
+    Keyboard.dismiss();
+    store.getState().updateDraft({ showsAllErrors: true });
+  }
+
   /** Returns false after opening an invalid line in the editor, the active line by preference. */
   function checkLines(lines: readonly ResolvedLine[]): boolean {
     const { activeIndex, updateDraft } = store.getState();
@@ -28,8 +35,8 @@ export function SaleFooter(): ReactElement {
     const invalidLine =
       invalidLines.find((line) => line.lineIndex === activeIndex) ?? invalidLines[0];
     if (invalidLine === undefined) return true;
-    playHaptic('error');
-    updateDraft({ activeIndex: invalidLine.lineIndex, showsAllErrors: true });
+    updateDraft({ activeIndex: invalidLine.lineIndex });
+    revealErrors();
     return false;
   }
 
@@ -51,8 +58,7 @@ export function SaleFooter(): ReactElement {
     if (lines.length === 0 || !checkLines(lines)) return;
     const { paymentReference, changeDuePaisa, errorMessage } = resolvePayment(draft, totalPaisa);
     if (errorMessage !== undefined) {
-      playHaptic('error');
-      draft.updateDraft({ showsAllErrors: true });
+      revealErrors();
       return;
     }
     const input = { items: lines, customer, payment: draft.payment, paymentReference };

@@ -4,6 +4,7 @@ import {
   Column,
   Field,
   IconButton,
+  IconCircle,
   KindIcon,
   ListGroup,
   ListRow,
@@ -15,6 +16,8 @@ import { useFormatter, useTranslation } from '@/i18n';
 import type { ResolvedLine } from './resolve-draft';
 import { useSaleDraft, useSaleDraftStore } from './sale-draft.store';
 import { useLineErrorText, useResolvedSale } from './use-resolved-sale';
+
+const ICON_SIZE = 36;
 
 function SaleLineRow({ line }: { line: ResolvedLine }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +34,13 @@ function SaleLineRow({ line }: { line: ResolvedLine }): ReactElement {
     <Row gap="none">
       <Column fills style={{ marginRight: -spacing.lg }}>
         <ListRow
-          leading={<KindIcon kind={product.kind} size={36} />}
+          leading={
+            isActive ? (
+              <IconCircle icon="pencil-outline" size={ICON_SIZE} />
+            ) : (
+              <KindIcon kind={product.kind} size={ICON_SIZE} />
+            )
+          }
           title={name}
           subtitle={details.filter(Boolean).join(' · ')}
           value={formatMoney(totalPaisa)}

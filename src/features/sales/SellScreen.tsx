@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { ClockBanner } from '@/components/ClockBanner';
 import { OfficeHeader } from '@/components/OfficeHeader';
@@ -16,12 +15,7 @@ import { LineEditor } from './LineEditor';
 import { NoProductsView } from './NoProductsView';
 import { PaymentSection } from './PaymentSection';
 import { ProductGrid } from './ProductGrid';
-import {
-  createSaleDraftStore,
-  getActiveLine,
-  type SaleDraft,
-  SaleDraftContext,
-} from './sale-draft.store';
+import { createSaleDraftStore, SaleDraftContext } from './sale-draft.store';
 import { SaleFooter } from './SaleFooter';
 import { SaleLineList } from './SaleLineList';
 import { TakingsSummary } from './TakingsSummary';
@@ -30,6 +24,7 @@ import {
   useRepeatSaleRequests,
   useUnshownBillRecovery,
 } from './use-draft-navigation';
+import { useEditorScroll } from './use-editor-scroll';
 
 /** Oldest first within a kind, so that a tile keeps its position across renames and languages. */
 function queryActiveProducts(database: LocalDatabase): Product[] {
@@ -44,35 +39,15 @@ function queryActiveProducts(database: LocalDatabase): Product[] {
     );
 }
 
-/** Changes when controls or errors appear at the end of the form. */
-function getLayoutKey(draft: SaleDraft): string {
-  const { activeIndex, payment, cashReceivedText, showsAllErrors } = draft;
-  const { productId, chhapanId } = getActiveLine(draft) ?? {};
-  const isChangeOpen = cashReceivedText !== null;
-  return [productId, chhapanId, activeIndex, payment, isChangeOpen, showsAllErrors].join();
-}
-
 export function SellScreen(): ReactElement {
   const [store] = useState(createSaleDraftStore);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useEditorScroll(store);
   const products = useDatabaseQuery(['product'], queryActiveProducts);
   const hasProducts = products.length > 0;
 
   useBackButtonGuard(store);
   useRepeatSaleRequests(store);
   useUnshownBillRecovery();
-
-  useEffect(
-    () =>
-      store.subscribe((draft, previousDraft) => {
-        if (getLayoutKey(draft) === getLayoutKey(previousDraft)) return;
-        requestAnimationFrame(() => {
-          if (draft.activeIndex === null) scrollRef.current?.scrollTo({ y: 0 });
-          else scrollRef.current?.scrollToEnd();
-        });
-      }),
-    [store],
-  );
 
   return (
     <SaleDraftContext value={store}>

@@ -10,6 +10,7 @@ export const receipt = {
   sellSameAgain: 'Sell again',
   newSale: 'New sale',
   issueAnother: 'Issue another ticket',
+  moreActions: 'More actions',
   sharePdf: 'Share as PDF',
   shareFailed: 'Could not make the PDF. Try again.',
   voidBill: 'Void bill',
@@ -29,7 +30,10 @@ export const receipt = {
       unprinted: 'Not printed',
     },
     failureTitle: 'Not printed.',
-    billFailureTitle: 'Bill {{sequence}} is saved but not printed.',
+    billFailureTitles: {
+      original: 'Bill {{sequence}} is saved but not printed.',
+      copy: 'The copy of bill {{sequence}} did not print.',
+    },
     faults: {
       printer_off: 'The printer is off or too far away.',
       out_of_paper: 'The printer is out of paper.',

@@ -10,7 +10,7 @@ export const sales = {
   addLine: 'Add another product',
   removeLine: 'Remove {{name}}',
   saveAndPrint: 'Save & Print',
-  customer: { choose: 'Customer', member: 'Member {{memberNo}}', remove: 'Remove customer' },
+  customer: { choose: 'Customer', member: 'Member\u00A0{{memberNo}}', remove: 'Remove customer' },
   chhapan: {
     choose: 'Choose a chhapan',
     remaining: '{{volume}} left',

@@ -13,6 +13,7 @@ export const receipt: Translation<typeof english> = {
   sellSameAgain: 'फेरि बिक्री',
   newSale: 'नयाँ बिक्री',
   issueAnother: 'अर्को टिकट काट्नुहोस्',
+  moreActions: 'अरू काम',
   sharePdf: 'PDF सेयर गर्नुहोस्',
   shareFailed: 'PDF बनेन। फेरि प्रयास गर्नुहोस्।',
   voidBill: 'बिल रद्द गर्नुहोस्',
@@ -32,7 +33,10 @@ export const receipt: Translation<typeof english> = {
       unprinted: 'प्रिन्ट बाँकी',
     },
     failureTitle: 'प्रिन्ट भएन।',
-    billFailureTitle: 'बिल {{sequence}} सेभ भयो, तर प्रिन्ट भएन।',
+    billFailureTitles: {
+      original: 'बिल {{sequence}} सेभ भयो, तर प्रिन्ट भएन।',
+      copy: 'बिल {{sequence}} को प्रतिलिपि प्रिन्ट भएन।',
+    },
     faults: {
       printer_off: 'प्रिन्टर बन्द छ वा टाढा छ।',
       out_of_paper: 'प्रिन्टरमा कागज सकियो।',

@@ -13,7 +13,7 @@ export const sales: Translation<typeof english> = {
   addLine: 'अर्को सामान थप्नुहोस्',
   removeLine: '{{name}} हटाउनुहोस्',
   saveAndPrint: 'सेभ र प्रिन्ट',
-  customer: { choose: 'ग्राहक', member: 'उपभोक्ता {{memberNo}}', remove: 'ग्राहक हटाउनुहोस्' },
+  customer: { choose: 'ग्राहक', member: 'उपभोक्ता\u00A0{{memberNo}}', remove: 'ग्राहक हटाउनुहोस्' },
   chhapan: {
     choose: 'छपान छान्नुहोस्',
     remaining: '{{volume}} बाँकी',
