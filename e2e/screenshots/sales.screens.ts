@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { createOffice, defineScenario, EXAMPLE_LOGINS } from '../support';
 import {
   chooseChhapan,
@@ -149,3 +151,27 @@ defineScenario(
     await capture('receipt-long-names');
   },
 );
+
+defineScenario('sell before the first sync', {}, async ({ phone, page, t, capture }) => {
+  const pendingPulls: Route[] = [];
+  await page.route('**/sync/pull*', (route) => void pendingPulls.push(route));
+  await phone.signIn(EXAMPLE_LOGINS.clerk2.email);
+  await page.getByTestId('takings').waitFor();
+  await capture('sell-loading');
+
+  await phone.setAirplaneMode(true);
+  await Promise.all(pendingPulls.map((route) => route.abort()));
+  await phone.getText(t('sales.empty.notSynced')).waitFor();
+  await capture('sell-not-synced');
+});
+
+defineScenario('rejected receipt', getClerkOptions, async ({ phone, page, t, capture }) => {
+  // The server rejects a sale whose total differs from its lines.
+  await page.route('**/sync/push', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"total":5000', '"total":1') }),
+  );
+  await sellProduct(phone);
+  await phone.getText(t('receipt.sync.rejected')).waitFor();
+  await phone.getText(t('receipt.print.states.printed')).waitFor();
+  await capture('receipt-rejected');
+});
