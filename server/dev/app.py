@@ -1,6 +1,8 @@
 """The API with test logins and a mailer that prints. Anyone who reaches it can be anyone."""
 
+import os
 from email.message import EmailMessage
+from pathlib import Path
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -12,6 +14,7 @@ from salpat.app import create_app
 from salpat.core.settings import Settings
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+DEFAULT_UPLOAD_DIRECTORY = SERVER_DIRECTORY / "var" / "uploads"
 WIDE_RATE_LIMIT = 100_000
 
 
@@ -25,7 +28,7 @@ def create_dev_settings(database_url: str) -> Settings:
         database_url=database_url,
         session_secret=SecretStr("development-only-session-secret-0000"),
         google_client_id="dev.apps.googleusercontent.com",
-        upload_directory=SERVER_DIRECTORY / "var" / "uploads",
+        upload_directory=Path(os.environ.get("UPLOAD_DIRECTORY") or DEFAULT_UPLOAD_DIRECTORY),
         sign_ins_per_minute=WIDE_RATE_LIMIT,
         office_creations_per_hour=WIDE_RATE_LIMIT,
         invitations_per_hour=WIDE_RATE_LIMIT,

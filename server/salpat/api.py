@@ -15,6 +15,7 @@ from salpat.member_import.errors import ImportFileError
 from salpat.member_import.router import handle_import_file_error
 from salpat.member_import.router import router as member_import_router
 from salpat.offices.router import router as offices_router
+from salpat.reports.router import router as reports_router
 from salpat.staff.router import router as staff_router
 from salpat.sync.router import router as sync_router
 
@@ -28,6 +29,7 @@ ROUTERS = (
     installations_router,
     member_import_router,
     offices_router,
+    reports_router,
     staff_router,
     sync_router,
 )

@@ -10,6 +10,7 @@ from salpat.core.dependencies import AppContext
 from salpat.core.mailer import Mailer
 from salpat.core.rate_limits import delete_expired_counters
 from salpat.invitations.outbox import send_due_invitations
+from salpat.reports.exports import delete_expired_exports
 
 
 def send_queued_mail(context: AppContext, mailer: Mailer) -> None:
@@ -21,6 +22,7 @@ def delete_expired_rows(context: AppContext) -> None:
     with open_session(context.engine) as session:
         delete_expired_nonces(session, context.clock())
         delete_expired_counters(session, context.clock())
+        delete_expired_exports(session, context.settings, context.clock())
 
 
 def create_scheduler(context: AppContext, mailer: Mailer) -> BackgroundScheduler:

@@ -36,12 +36,12 @@ def run_server_process(
     port: int,
     environment: Mapping[str, str] | None = None,
     output: IO[str] | None = None,
-) -> Iterator[None]:
+) -> Iterator[subprocess.Popen[bytes]]:
     with subprocess.Popen(
         command, cwd=SERVER_DIRECTORY, env=environment, stdout=output, stderr=output
     ) as process:
         try:
             wait_until(lambda: is_listening(port) or process.poll() is not None)
-            yield
+            yield process
         finally:
             process.terminate()

@@ -17,4 +17,7 @@ export const LIMITS = {
   pushBatchSize: 500,
   importRowCount: 20_000,
   importFileBytes: 8_000_000,
+  reportDayCount: 366,
+  /** Voided bills that a report lists; it counts them all. */
+  reportVoidCount: 100,
 } as const;

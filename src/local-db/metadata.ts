@@ -1,4 +1,5 @@
 import type { CalendarTable } from '@/domain/bikram-sambat';
+import type { PhoneSyncSnapshot } from '@/domain/report-completeness';
 
 import type { ChangeFeed } from './change-feed';
 import type { JsonStore } from './json-store';
@@ -16,6 +17,7 @@ export interface MetadataValues {
   /** The phone's time at the end of the last complete sync. */
   lastSyncAt: string;
   calendarTable: CalendarTable;
+  phoneSyncs: PhoneSyncSnapshot;
   logo: { version: string; pngBase64: string };
   /** The bill most recently saved on this phone, and whether its receipt has been shown. */
   lastBill: { id: string; isShown: boolean };

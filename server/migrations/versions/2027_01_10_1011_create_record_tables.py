@@ -269,10 +269,23 @@ def upgrade() -> None:
         ["office_id", "subject", "kind"],
         unique=True,
     )
+    op.create_table(
+        "workbook_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("office_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("language", sa.String(32), nullable=False),
+        sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["office_id"], ["offices.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
 
 
 def downgrade() -> None:
     op.drop_table("attention_items")
+    op.drop_table("workbook_exports")
     op.drop_index("ix_tickets_business_date", table_name="tickets")
     op.drop_table("tickets")
     op.drop_index(

@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     STAFF_EXISTS = "staff_exists"
     STAFF_NOT_INVITED = "staff_not_invited"
     LAST_ADMIN = "last_admin"
+    TOO_MANY_BILLS = "too_many_bills"
     RATE_LIMITED = "rate_limited"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"

@@ -1,3 +1,4 @@
+export { getShortBillNumber } from './bill-search';
 export { BillHistoryList } from './BillHistoryList';
 export { BillRow } from './BillRow';
 export { BillsScreen } from './BillsScreen';

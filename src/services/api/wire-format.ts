@@ -63,7 +63,7 @@ export function encodeEdit(edit: Edit): Schemas['PushedEdit']['data'] {
   return { ...edit, changes: { ...changes, volumeCft: volumeCftThousandths / 1000 } };
 }
 
-function decodeLine<Line extends { qty: number }>({
+export function decodeLine<Line extends { qty: number }>({
   qty,
   ...line
 }: Line): Omit<Line, 'qty'> & { qtyThousandths: number } {

@@ -1,4 +1,78 @@
 import type { reports as english } from '../en/reports';
 import type { Translation } from '../translation';
 
-export const reports: Translation<typeof english> = {};
+export const reports: Translation<typeof english> = {
+  title: 'प्रतिवेदन',
+  scope: { office: 'पूरै कार्यालय', own: 'तपाईंको आफ्नै हिसाब' },
+  period: 'अवधि',
+  periods: { day: 'दिन', week: 'हप्ता', month: 'महिना', fiscalYear: 'आ.व.' },
+  fiscalYearLabel: 'आ.व. {{year}}',
+  previousPeriod: 'अघिल्लो',
+  nextPeriod: 'पछिल्लो',
+  closeDay: 'हिसाब बन्द गर्नुहोस्',
+  sections: {
+    days: 'दिनअनुसार',
+    items: 'बिक्री र टिकट',
+    visitors: 'आगन्तुक',
+    clerks: 'कर्मचारीअनुसार',
+    voids: 'रद्द बिल',
+  },
+  bestDay: 'सबैभन्दा बढी',
+  bands: { adults: 'वयस्क', children: 'बालबालिका', saarc: 'सार्क', foreigners: 'विदेशी' },
+  voids: {
+    excluded: 'रद्द भएको {{amount}} जम्मामा जोडिएको छैन।',
+    showMore: 'अरू हेर्नुहोस्',
+    unlisted_one: 'बाँकी {{count}} बिल एक्सेल फाइलमा छ।',
+    unlisted_other: 'बाँकी {{count}} बिल एक्सेल फाइलमा छन्।',
+  },
+  empty: {
+    title: 'यो अवधिमा बिल छैन',
+    message: 'बिक्री गरेपछि वा टिकट काटेपछि हिसाब यहाँ देखिन्छ।',
+  },
+  offline: 'यो अवधि हेर्न इन्टरनेट चाहिन्छ। पछिल्ला ७ दिनको दैनिक हिसाब भने “आज” बाट त्यसै खुल्छ।',
+  includesUnsent_one: 'पठाउन बाँकी {{count}} रेकर्ड पनि जोडिएको छ।',
+  includesUnsent_other: 'पठाउन बाँकी {{count}} रेकर्ड पनि जोडिएका छन्।',
+  gaps: {
+    title: 'हिसाब अधुरो हुन सक्छ',
+    thisPhone: 'यो फोन',
+    lastSynced: '{{phone}}: अन्तिम सिंक {{time}}।',
+    neverSynced: '{{phone}}: अझै सिंक भएको छैन।',
+    unsent_one: 'यो फोनको {{count}} रेकर्ड पठाउन बाँकी भएकाले जोडिएको छैन।',
+    unsent_other: 'यो फोनका {{count}} रेकर्ड पठाउन बाँकी भएकाले जोडिएका छैनन्।',
+  },
+  range: {
+    title: 'मिति छान्नुहोस्',
+    startDate: 'सुरु मिति',
+    endDate: 'अन्तिम मिति',
+    submit: 'हिसाब हेर्नुहोस्',
+    dayCount_one: '{{count}} दिन',
+    dayCount_other: '{{count}} दिन',
+    reversed: 'सुरु मिति अन्तिम मितिभन्दा पछि पर्‍यो। कुनै एक बदल्नुहोस्।',
+    tooLong: 'एक पटकमा बढीमा {{maximum}} दिनको हिसाब हेर्न सकिन्छ। नजिकका मिति छान्नुहोस्।',
+  },
+  export: {
+    title: 'एक्सेल फाइल',
+    audience: 'कोषाध्यक्ष र लेखापरीक्षकका लागि',
+    worksheets: {
+      summary: 'आम्दानीको सारांश',
+      bills: 'बिल खाता, नम्बरको क्रममा',
+      voids: 'रद्द बिल खाता, कारणसहित',
+      timber: 'छपान र प्रजातिअनुसार काठ मौज्दात',
+    },
+    submit: 'बनाएर सेयर गर्नुहोस्',
+    preparing: 'फाइल बन्दैछ। पूरा वर्षको बन्न केही मिनेट लाग्न सक्छ।',
+    tooManyBills: 'यो अवधिका बिल एउटै फाइलमा अट्दैनन्। छोटो अवधि छान्नुहोस्।',
+    rateLimited: 'यो घण्टामा धेरै फाइल बनिसके। केही बेरपछि फेरि प्रयास गर्नुहोस्।',
+  },
+  print: {
+    action: 'दिनको हिसाब प्रिन्ट गर्नुहोस्',
+    done: 'हिसाब प्रिन्ट भयो।',
+    noPrinter: 'प्रिन्टर जोडिएको छैन, त्यसैले हिसाब यहीँ देखाइएको छ।',
+  },
+  paper: {
+    title: 'दिनको हिसाब',
+    billCount: 'बिल सङ्ख्या',
+    voids: 'रद्द बिल (जम्मामा छैन)',
+    printedAt: 'प्रिन्ट: {{time}}',
+  },
+};

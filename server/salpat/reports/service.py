@@ -1,0 +1,129 @@
+"""Sums a range of bills in PostgreSQL. Names are joined after grouping, to the few result rows."""
+
+from typing import Any
+
+from sqlalchemy import Label, Select, func, select
+from sqlmodel import Session, col
+
+from salpat.bills.models import BillEntry, SaleLineEntry, TicketEntry, VoidEntry
+from salpat.bills.queries import is_voided
+from salpat.catalog.models import Product, TicketType
+from salpat.core import limits
+from salpat.records.models import StoredRecord
+from salpat.reports.schemas import ReportRange, ReportRows
+from salpat.reports.scope import ReportScope
+from salpat.staff.models import Role, Staff
+
+
+def get_staff_report(session: Session, staff: Staff, report_range: ReportRange) -> ReportRows:
+    """Return the office's rows to an admin, and their own to a clerk."""
+    clerk_uid = None if staff.role == Role.ADMIN else staff.uid
+    begin_snapshot(session)
+    scope = ReportScope(staff.office_id, report_range.start_date, report_range.end_date, clerk_uid)
+    return get_report_rows(session, scope)
+
+
+def begin_snapshot(session: Session) -> None:
+    """Make the session's next statements read one state, so that their totals agree."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def get_report_rows(session: Session, scope: ReportScope) -> ReportRows:
+    execute = session.connection().execute
+    voided_bills = execute(select_latest_voided_bills(scope)).all()
+    return ReportRows.model_validate(
+        {
+            "takings": execute(select_takings(scope)).all(),
+            "products": execute(select_product_totals(scope)).all(),
+            "tickets": execute(select_ticket_totals(scope)).all(),
+            "voided_bills": voided_bills,
+            "void_count": voided_bills[0].void_count if voided_bills else 0,
+            "void_total": voided_bills[0].void_total if voided_bills else 0,
+        }
+    )
+
+
+def select_takings(scope: ReportScope) -> Select[Any]:
+    keys = (col(BillEntry.business_date), col(BillEntry.clerk_uid), col(BillEntry.payment))
+    totals = (
+        select(*keys, func.count().label("bill_count"), func.sum(BillEntry.total).label("total"))
+        .where(*scope.create_conditions(BillEntry), ~is_voided(scope.office_id, col(BillEntry.id)))
+        .group_by(*keys)
+        .subquery()
+    )
+    return (
+        select(totals, col(Staff.name).label("clerk_name"))
+        .join(Staff, col(Staff.uid) == totals.c.clerk_uid)
+        .order_by(totals.c.business_date)
+    )
+
+
+def select_product_totals(scope: ReportScope) -> Select[Any]:
+    keys = (col(SaleLineEntry.product_id).label("item_id"), col(SaleLineEntry.unit).label("unit"))
+    return select_item_totals(scope, SaleLineEntry, Product, keys, ("qty", "total"))
+
+
+def select_ticket_totals(scope: ReportScope) -> Select[Any]:
+    keys = (col(TicketEntry.type_id).label("item_id"),)
+    summed_names = ("adults", "children", "saarc", "foreigners", "total")
+    return select_item_totals(scope, TicketEntry, TicketType, keys, summed_names)
+
+
+def select_item_totals(
+    scope: ReportScope,
+    entry: type[SaleLineEntry | TicketEntry],
+    item: type[Product | TicketType],
+    keys: tuple[Label[Any], ...],
+    summed_names: tuple[str, ...],
+) -> Select[Any]:
+    """Sum the columns `summed_names` of `entry` by `keys` and payment, with the item's names."""
+    sums = [func.sum(getattr(entry, name)).label(name) for name in summed_names]
+    totals = (
+        select(*keys, col(entry.payment), *sums)
+        .where(*scope.create_conditions(entry), ~is_voided(scope.office_id, col(entry.bill_id)))
+        .group_by(*keys, col(entry.payment))
+        .subquery()
+    )
+    return select(totals, col(item.kind), col(item.name_en), col(item.name_ne)).join(
+        item, (col(item.id) == totals.c.item_id) & (col(item.office_id) == scope.office_id)
+    )
+
+
+def select_voided_bills(scope: ReportScope) -> Select[Any]:
+    """Select each voided bill once, with the void that the server accepted first."""
+    first_voids = (
+        select(VoidEntry)
+        .join(StoredRecord)
+        .where(col(VoidEntry.office_id) == scope.office_id)
+        .distinct(col(VoidEntry.bill_id))
+        .order_by(col(VoidEntry.bill_id), col(StoredRecord.revision))
+        .subquery()
+    )
+    return (
+        select(
+            first_voids.c.bill_id,
+            col(BillEntry.bill_no),
+            col(BillEntry.created_at),
+            col(BillEntry.business_date),
+            col(BillEntry.clerk_name),
+            col(BillEntry.total),
+            first_voids.c.reason,
+            first_voids.c.admin_name,
+            first_voids.c.created_at.label("voided_at"),
+        )
+        .join_from(first_voids, BillEntry, col(BillEntry.id) == first_voids.c.bill_id)
+        .where(*scope.create_conditions(BillEntry))
+    )
+
+
+def select_latest_voided_bills(scope: ReportScope) -> Select[Any]:
+    """Each row also carries the count and total of all voided bills in `scope`."""
+    return (
+        select_voided_bills(scope)
+        .add_columns(
+            func.count().over().label("void_count"),
+            func.sum(BillEntry.total).over().label("void_total"),
+        )
+        .order_by(col(BillEntry.created_at).desc(), col(BillEntry.id).desc())
+        .limit(limits.REPORT_VOID_COUNT)
+    )

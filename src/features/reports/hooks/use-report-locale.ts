@@ -1,0 +1,6 @@
+import { useFormatter, useTranslation } from '@/i18n';
+import type { PaperLocale } from '@/printing';
+
+export function useReportLocale(): PaperLocale {
+  return { t: useTranslation().t, formatter: useFormatter() };
+}
