@@ -1,8 +1,4 @@
-import {
-  type CalendarTable,
-  getBikramSambatMonthRange,
-  getFiscalYearRange,
-} from './bikram-sambat';
+import { type CalendarTable, getBikramSambatMonthRange, getFiscalYearRange } from './bikram-sambat';
 import { addDaysToDate, type DateRange, getDayDifference } from './business-date';
 import { LIMITS } from './limits';
 

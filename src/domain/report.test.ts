@@ -48,12 +48,12 @@ describe('a report', () => {
     const lines = [{}, { nameEn: 'Fodder' }, { unit: 'kg' as const }].map((fields) =>
       buildSaleLine({ productId: product.id, ...fields }),
     );
-    expect(createReport([buildSale({ lines })], { findProduct: () => product }).items).toMatchObject(
-      [
-        { nameEn: 'Fodder', unit: 'bhari', qtyThousandths: 6000 },
-        { nameEn: 'Fodder', unit: 'kg', qtyThousandths: 3000 },
-      ],
-    );
+    expect(
+      createReport([buildSale({ lines })], { findProduct: () => product }).items,
+    ).toMatchObject([
+      { nameEn: 'Fodder', unit: 'bhari', qtyThousandths: 6000 },
+      { nameEn: 'Fodder', unit: 'kg', qtyThousandths: 3000 },
+    ]);
   });
 
   it('leaves voided bills out of the totals, and counts those past the listed ones', () => {
