@@ -1,9 +1,7 @@
-import axios from 'axios';
-import WebSocket from 'ws';
-
 import type { Network } from '@/services/services';
 
 import { FakeApi } from '../fake-api';
+import { NODE_NETWORK } from '../node-network';
 import { startRealServer } from '../real-server';
 
 export interface Backend extends Pick<Network, 'httpAdapter' | 'openSocket'> {
@@ -18,16 +16,5 @@ export async function startFakeBackend(): Promise<Backend> {
 
 export async function startRealBackend(): Promise<Backend> {
   const { url, stop } = await startRealServer();
-  return {
-    url,
-    stop,
-    httpAdapter: axios.getAdapter('http'),
-    openSocket(socketUrl, handlers) {
-      const socket = new WebSocket(socketUrl);
-      socket.on('open', () => handlers.onOpen());
-      socket.on('message', (data) => handlers.onMessage(String(data)));
-      socket.on('close', (code) => handlers.onClose(code));
-      return socket;
-    },
-  };
+  return { url, stop, ...NODE_NETWORK };
 }
