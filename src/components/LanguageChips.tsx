@@ -5,6 +5,8 @@ import type { Language } from '@/domain/device-settings';
 import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/app-context';
 
+import { useUpdateSettings } from './use-update-settings';
+
 /** Each language is named in itself, so that it can be found from the other. */
 const LANGUAGE_OPTIONS: ChipOption<Language>[] = [
   { value: 'ne', label: 'नेपाली' },
@@ -14,7 +16,7 @@ const LANGUAGE_OPTIONS: ChipOption<Language>[] = [
 export function LanguageChips(): ReactElement {
   const { t } = useTranslation();
   const language = useSettings((settings) => settings.language);
-  const updateSettings = useSettings((settings) => settings.updateSettings);
+  const updateSettings = useUpdateSettings();
   return (
     <ChipGroup
       label={t('home.language')}

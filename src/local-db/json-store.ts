@@ -37,11 +37,7 @@ export class JsonStore {
 
   write(partition: string, id: string, value: object): void {
     const key = `${partition}/${id}`;
-    try {
-      this.storage.set(key, JSON.stringify(value));
-    } catch (error) {
-      throw new StorageWriteError(key, error);
-    }
+    writeObject(this.storage, key, value);
     this.getKeys(partition).add(key);
   }
 
@@ -84,5 +80,13 @@ export function parseObject<Value>(text: string | undefined): Value | undefined 
     return typeof value === 'object' && value !== null ? (value as Value) : undefined;
   } catch {
     return undefined;
+  }
+}
+
+export function writeObject(storage: KeyValueStore, key: string, value: object): void {
+  try {
+    storage.set(key, JSON.stringify(value));
+  } catch (error) {
+    throw new StorageWriteError(key, error);
   }
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceSettings, Language } from '@/domain/device-settings';
-import { parseObject } from '@/local-db/json-store';
+import { parseObject, writeObject } from '@/local-db/json-store';
 import type { KeyValueStore } from '@/services/services';
 
 export const DEVICE_STORE_ID = 'device';
@@ -35,7 +35,7 @@ export function createSettingsStore(
     ...parseObject<DeviceSettings>(storage.getString(SETTINGS_KEY)),
     updateSettings(changes) {
       set(changes);
-      storage.set(SETTINGS_KEY, JSON.stringify(get()));
+      writeObject(storage, SETTINGS_KEY, get());
     },
   }));
 }

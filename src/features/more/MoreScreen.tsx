@@ -3,17 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { OfficeHeader } from '@/components/OfficeHeader';
 import { TabScreen } from '@/components/TabScreen';
-import {
-  Avatar,
-  Badge,
-  Column,
-  Icon,
-  ListGroup,
-  ListRow,
-  Row,
-  SectionHeader,
-  Text,
-} from '@/design-system';
+import { Avatar, Badge, Icon, ListGroup, ListRow, Row, SectionHeader } from '@/design-system';
 import { hasPermission } from '@/domain/staff';
 import { useAttentionCount } from '@/features/attention';
 import { useFormatter, useTranslation } from '@/i18n';
@@ -28,23 +18,14 @@ export function MoreScreen(): ReactElement {
   const sections = MENU_SECTIONS.filter(({ permission }) => hasPermission(staff.role, permission));
 
   return (
-    <TabScreen
-      header={
-        <OfficeHeader>
-          <Row>
-            <Avatar name={staff.name} />
-            <Column fills gap="none">
-              <Text preset="subtitle" color="onHeader" numberOfLines={1}>
-                {staff.name}
-              </Text>
-              <Text preset="caption" color="onHeaderMuted">
-                {t(`common.roles.${staff.role}`)}
-              </Text>
-            </Column>
-          </Row>
-        </OfficeHeader>
-      }
-    >
+    <TabScreen header={<OfficeHeader />}>
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={staff.name} />}
+          title={staff.name}
+          subtitle={`${t(`common.roles.${staff.role}`)} · ${staff.email}`}
+        />
+      </ListGroup>
       {sections.map(({ titleKey, items }) => (
         <Fragment key={titleKey}>
           <SectionHeader title={t(titleKey)} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LanguageChips } from '@/components/LanguageChips';
 import { goBack } from '@/components/navigation';
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { Button, Card, ChipGroup, Field, ListGroup, ListRow, Screen, Text } from '@/design-system';
 import type { CalendarSystem, NumberingSystem, ThemePreference } from '@/domain/device-settings';
 import { useTranslation } from '@/i18n';
@@ -20,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useSettings((state) => state);
   const canSell = usePermission('sell');
   const { isSyncing, signOut } = useSignOut();
-  const { updateSettings } = settings;
+  const updateSettings = useUpdateSettings();
 
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
@@ -83,8 +84,6 @@ export function SettingsScreen(): ReactElement {
         onPress={() => void signOut()}
       />
       <Text preset="caption" color="muted" align="center">
-        {session.staff.email}
-        {'\n'}
         {t('settings.version', {
           version: services.config.appVersion,
           device: session.deviceShort,

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { ChipGroup, ListGroup, SectionHeader, SwitchRow } from '@/design-system';
 import type { PaperWidthMm } from '@/domain/device-settings';
 import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/app-context';
-
-import { useUpdatePrinterSettings } from '../hooks/use-update-printer-settings';
 
 const PAPER_WIDTHS_MM: PaperWidthMm[] = [58, 80];
 
@@ -13,7 +12,7 @@ export function PaperSettings(): ReactElement {
   const { t } = useTranslation();
   const paperMm = useSettings((settings) => settings.paperMm);
   const cutsPaper = useSettings((settings) => settings.cutsPaper);
-  const updateSettings = useUpdatePrinterSettings();
+  const updateSettings = useUpdateSettings();
 
   return (
     <>

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { ListGroup, RadioRow, SectionHeader } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { useServices, useSettings } from '@/store/app-context';
 
 import { DEVICE_QUERY_OPTIONS } from '../hooks/device-query-options';
-import { useUpdatePrinterSettings } from '../hooks/use-update-printer-settings';
 
 const NO_BLUETOOTH_DEVICE = { printerAddress: null, printerName: null };
 
@@ -15,7 +15,7 @@ export function PrinterTypeChoices(): ReactElement {
   const { t } = useTranslation();
   const { sunmi } = useServices();
   const printerType = useSettings((settings) => settings.printerType);
-  const updateSettings = useUpdatePrinterSettings();
+  const updateSettings = useUpdateSettings();
   const { data: isSunmiAvailable } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: ['sunmi-availability'],

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { Button, ListGroup, Screen, SectionHeader, SkeletonList } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import type { BluetoothDevice } from '@/services/bluetooth-transport';
@@ -11,7 +12,6 @@ import { ScanNotice } from '../components/ScanNotice';
 import { useBluetoothAccess } from '../hooks/use-bluetooth-access';
 import { useDevicePairing } from '../hooks/use-device-pairing';
 import { useDeviceScan } from '../hooks/use-device-scan';
-import { useUpdatePrinterSettings } from '../hooks/use-update-printer-settings';
 
 function returnToPrinterScreen(): void {
   router.dismissTo('/printer');
@@ -19,7 +19,7 @@ function returnToPrinterScreen(): void {
 
 export function PairPrinterScreen(): ReactElement {
   const { t } = useTranslation();
-  const updateSettings = useUpdatePrinterSettings();
+  const updateSettings = useUpdateSettings();
   const { access, requestAccess } = useBluetoothAccess();
   const scan = useDeviceScan();
   const pairing = useDevicePairing(selectDevice);
