@@ -65,33 +65,32 @@ export function createCustomerIndex(
   return entries.sort(compareEntries);
 }
 
-/** Returns the member with that exact number, then names that start with the query, then the rest. */
+/**
+ * Returns the member with that exact number, then names that start with the query's first word,
+ * then other names and member numbers, then phones. One pass, because it runs at each keystroke.
+ */
 export function searchCustomers(index: CustomerIndex, queryText: string): Customer[] {
   const query = normalizeSearchText(queryText);
   if (query === '') return index.map(({ customer }) => customer);
   const memberNo = normalizeNumber(query);
   const phone = PHONE_QUERY_PATTERN.test(query) ? normalizePhone(query) : '';
+  const [firstTerm = '', ...otherTerms] = query.split(' ').map(normalizeNumber);
+  const hasOtherTerms = (text: string): boolean => otherTerms.every((term) => text.includes(term));
 
-  const matches = query
-    .split(' ')
-    .map(normalizeNumber)
-    .reduce((entries, term) => entries.filter(({ text }) => text.includes(term)), index);
   const exactMatches: Customer[] = [];
   const prefixMatches: Customer[] = [];
-  const otherMatches: Customer[] = [];
-  for (const entry of matches) {
-    if (entry.memberNo === memberNo) exactMatches.push(entry.customer);
-    else if (entry.name.startsWith(query)) prefixMatches.push(entry.customer);
-    else otherMatches.push(entry.customer);
-  }
-  const textMatches = exactMatches.concat(prefixMatches, otherMatches);
-  if (phone === '') return textMatches;
-
-  const matchedCustomers = new Set(textMatches);
-  for (const entry of index) {
-    if (entry.phone.includes(phone)) matchedCustomers.add(entry.customer);
-  }
-  return Array.from(matchedCustomers);
+  const textMatches: Customer[] = [];
+  const phoneMatches: Customer[] = [];
+  index.forEach((entry) => {
+    const termOffset = entry.text.indexOf(firstTerm);
+    if (termOffset >= 0 && (otherTerms.length === 0 || hasOtherTerms(entry.text))) {
+      if (entry.memberNo === memberNo) exactMatches.push(entry.customer);
+      else (termOffset === 0 ? prefixMatches : textMatches).push(entry.customer);
+    } else if (phone !== '' && entry.phone.includes(phone)) {
+      phoneMatches.push(entry.customer);
+    }
+  });
+  return exactMatches.concat(prefixMatches, textMatches, phoneMatches);
 }
 
 function getDuplicateCause(entry: SearchKeys, keys: SearchKeys): LikelyDuplicate['cause'] | null {

@@ -115,7 +115,7 @@ export interface System {
 export interface Services {
   config: AppConfig;
   clock: Clock;
-  getRandomBytes(byteCount: number): Uint8Array;
+  getRandomBytes: (byteCount: number) => Uint8Array;
   openStore(storeId: string): KeyValueStore;
   secrets: SecretStore;
   network: Network;

@@ -8,7 +8,7 @@ from decimal import Decimal
 from salpat.member_import.errors import ImportRowError
 from salpat.member_import.schemas import ImportRowCause, RegisterColumn
 
-LATIN_DIGITS = str.maketrans("०१२३४५६७८९", "0123456789")
+LATIN_DIGITS = str.maketrans("०१२३४५६७८९０１２３４５６７８９", "0123456789" * 2)
 PLACEHOLDERS = {"", "-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "nil", "none", "null", "छैन"}
 NUMBER_COLUMNS = {RegisterColumn.MEMBER_NO, RegisterColumn.WARD, RegisterColumn.PHONE}
 

@@ -14,6 +14,9 @@ NATIONAL_NUMBER_LENGTH = 10
 NON_DIGIT_PATTERN = re.compile(r"\D")
 LEADING_ZEROS_PATTERN = re.compile(r"^0+(?=\d)")
 
+# The name of a matching rule, followed by the values that it compares.
+LookupKey = tuple[str, ...]
+
 
 class Person(NamedTuple):
     name: str
@@ -56,10 +59,10 @@ def create_key(person: Person) -> PersonKey:
 
 class PersonIndex:
     def __init__(self) -> None:
-        self.people: dict[tuple[str, ...], Person] = {}
+        self.people: dict[LookupKey, Person] = {}
 
     def add_person(self, person: Person, key: PersonKey) -> None:
-        lookup_keys = [("details", key.name, key.ward, key.phone, key.address)]
+        lookup_keys: list[LookupKey] = [("details", key.name, key.ward, key.phone, key.address)]
         lookup_keys += [("phone", key.name, key.phone)] if key.phone else []
         if key.member_no:
             lookup_keys += [

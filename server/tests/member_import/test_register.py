@@ -76,6 +76,7 @@ EQUIVALENT_FILES = {
     "repeated header and total": encode_csv([HEADER, SITA, HEADER, RAM, ["", "जम्मा", "2"]]),
     "devanagari digits": encode_csv([HEADER, ["२१४", SITA[1], "५", "९८४५०१२३४५", SITA[4]], RAM]),
     "number cells": encode_xlsx([HEADER, [214, SITA[1], 5.0, 9845012345.0, SITA[4]], RAM]),
+    "full-width digits": encode_with_phones("９８４５０１２３４５", RAM[3]),
     "formatted numbers": encode_with_phones("9845012345.0", "9,81,23,45,670"),
     "scientific notation": encode_with_phones("9.845012345E+09", "9,812345670E+09"),
     "text markers": encode_with_phones("'9845012345", '="9812345670"'),

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback } from 'react';
 import { trySave } from '@/components/error-messages';
 import { Badge, KindIcon, ListRow, Row } from '@/design-system';
 import type { Bill } from '@/domain/bills';
+import { getPartySize } from '@/domain/ticket';
 import { type Formatter, type Translator, useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
@@ -14,15 +15,9 @@ import { type BillStatus, getBillStatus, type ListedBill } from './listed-bills'
 
 const ICON_SIZE = 44;
 
-function describeItems(bill: Bill, t: Translator, formatter: Formatter): string {
-  const { formatName, formatQuantity } = formatter;
-  if (bill.type === 'ticket') {
-    const count = bill.adults + bill.children + bill.saarc + bill.foreigners;
-    return `${formatName(bill)} · ${t('common.counts.people', { count })}`;
-  }
-  return bill.lines
-    .map((line) => `${formatName(line)} · ${formatQuantity(line.qtyThousandths, line.unit)}`)
-    .join(', ');
+function describeQuantities(bill: Bill, t: Translator, { formatQuantity }: Formatter): string {
+  if (bill.type === 'ticket') return t('common.counts.people', { count: getPartySize(bill) });
+  return bill.lines.map((line) => formatQuantity(line.qtyThousandths, line.unit)).join(', ');
 }
 
 function StatusBadges({ isVoided, isUnprinted, syncState }: BillStatus): ReactElement {
@@ -66,18 +61,17 @@ export function BillRow({ bill, serverBill, isPressable = true }: BillRowProps):
     router.navigate(`/receipt/${bill.id}`);
   }
 
-  const kind = bill.type === 'ticket' ? bill.kind : bill.lines[0]?.kind;
-  const details = [
-    getShortBillNumber(bill.billNo),
-    formatter.formatTime(bill.createdAt),
-    getHolderName(bill),
+  const items = bill.type === 'ticket' ? [bill] : bill.lines;
+  const subtitleLines = [
+    [describeQuantities(bill, t, formatter), getHolderName(bill)],
+    [getShortBillNumber(bill.billNo), formatter.formatTime(bill.createdAt)],
   ];
   const hasBadges = status.isVoided || status.isUnprinted || status.syncState !== 'synced';
   return (
     <ListRow
-      leading={kind && <KindIcon kind={kind} size={ICON_SIZE} />}
-      title={describeItems(bill, t, formatter)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      leading={items[0] && <KindIcon kind={items[0].kind} size={ICON_SIZE} />}
+      title={items.map(formatter.formatName).join(', ')}
+      subtitle={subtitleLines.map((parts) => parts.filter(Boolean).join(' · ')).join('\n')}
       value={formatter.formatMoneyCompact(bill.total)}
       trailing={null}
       onPress={isPressable ? openReceipt : undefined}

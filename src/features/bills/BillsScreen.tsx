@@ -2,14 +2,7 @@ import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } f
 
 import { goBack } from '@/components/navigation';
 import { StandardStateView } from '@/components/StandardStateView';
-import {
-  ChipGroup,
-  IconButton,
-  Screen,
-  SearchField,
-  SectionHeader,
-  StateView,
-} from '@/design-system';
+import { ChipGroup, IconButton, Screen, SearchField, StateView } from '@/design-system';
 import { parseBillNumber } from '@/domain/bill-number';
 import { addDaysToDate } from '@/domain/business-date';
 import { normalizeSearchText } from '@/domain/text';
@@ -27,7 +20,7 @@ import { RECENT_PERIOD, usePeriodBills } from './use-period-bills';
 
 export function BillsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDualDate, formatRelativeDate } = useFormatter();
+  const { formatDate } = useFormatter();
   const { datePicker } = useServices();
   const today = useToday();
   const [chosenPeriod, setChosenPeriod] = useState(today);
@@ -57,6 +50,15 @@ export function BillsScreen(): ReactElement {
   }
 
   const recentLabel = t('bills.recent', { dayCount: RETENTION_DAYS });
+  const periodOptions = [
+    { value: today, label: t('common.days.today') },
+    { value: addDaysToDate(today, -1), label: t('common.days.yesterday') },
+    { value: RECENT_PERIOD, label: recentLabel },
+  ];
+  const subtitleParts = [
+    isRecent ? recentLabel : formatDate(period),
+    listedBills.length > 0 && t('common.counts.bills', { count: listedBills.length }),
+  ];
   const showRecentAction =
     period === chosenPeriod && !isRecent
       ? {
@@ -71,11 +73,7 @@ export function BillsScreen(): ReactElement {
         label={t('bills.day')}
         value={period}
         onChange={setChosenPeriod}
-        options={[
-          { value: today, label: t('common.days.today') },
-          { value: addDaysToDate(today, -1), label: t('common.days.yesterday') },
-          { value: RECENT_PERIOD, label: recentLabel },
-        ]}
+        options={periodOptions}
       />
       <ChipGroup
         label={t('bills.filter')}
@@ -84,12 +82,6 @@ export function BillsScreen(): ReactElement {
         onChange={setFilter}
         options={BILL_FILTERS.map((value) => ({ value, label: t(`bills.filters.${value}`) }))}
       />
-      {!isRecent && listedBills.length > 0 && (
-        <SectionHeader
-          title={formatRelativeDate(period, today)}
-          detail={t('common.counts.bills', { count: listedBills.length })}
-        />
-      )}
     </>
   );
 
@@ -112,11 +104,12 @@ export function BillsScreen(): ReactElement {
   return (
     <Screen
       title={t('bills.title')}
-      subtitle={isRecent ? recentLabel : formatDualDate(period)}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       onBack={goBack}
       actions={
         <IconButton
           icon="calendar-month"
+          variant={periodOptions.some(({ value }) => value === period) ? 'card' : 'primary'}
           label={t('bills.pickDay')}
           onPress={() => void pickDay()}
         />

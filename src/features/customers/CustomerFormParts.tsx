@@ -12,7 +12,7 @@ import type { CustomerForm } from './use-customer-form';
 
 const MAX_DUPLICATE_ROW_COUNT = 5;
 
-function CustomerInputs({ control }: Pick<CustomerForm, 'control'>): ReactElement {
+function CustomerInputs({ control, markAsMember }: CustomerForm): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -44,6 +44,8 @@ function CustomerInputs({ control }: Pick<CustomerForm, 'control'>): ReactElemen
             control={control}
             name="memberNo"
             label={t('customers.fields.memberNo')}
+            // Otherwise a forgotten switch would cost the member their price.
+            onChange={({ nativeEvent }) => nativeEvent.text !== '' && markAsMember()}
             autoCorrect={false}
             isOptional
           />
@@ -77,7 +79,7 @@ interface CustomerFormBodyProps {
 /** Shows the fields, or the likely duplicates in their place until the user decides. */
 export function CustomerFormBody({ form, onSelectDuplicate }: CustomerFormBodyProps): ReactElement {
   const { t } = useTranslation();
-  if (form.duplicates.length === 0) return <CustomerInputs control={form.control} />;
+  if (form.duplicates.length === 0) return <CustomerInputs {...form} />;
   return (
     <>
       <Banner

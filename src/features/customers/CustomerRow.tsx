@@ -2,24 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Avatar, Icon, ListRow } from '@/design-system';
 import type { Customer } from '@/domain/catalog';
-import { type Formatter, type Translator, useFormatter, useTranslation } from '@/i18n';
-
-/** What tells apart customers with one name: `Member 214 · Ward 5 · 9845012345`. */
-function describeCustomer(
-  { memberOfCfug, memberNo, ward, phone, address }: Customer,
-  t: Translator,
-  { formatDigits }: Formatter,
-): string {
-  const details = [
-    memberOfCfug &&
-      (memberNo
-        ? t('customers.memberWithNumber', { memberNo: formatDigits(memberNo) })
-        : t('customers.member')),
-    ward && t('customers.wardWithNumber', { ward: formatDigits(ward) }),
-    phone ? formatDigits(phone) : address,
-  ];
-  return details.filter(Boolean).join(' · ');
-}
+import { useFormatter, useTranslation } from '@/i18n';
 
 interface CustomerRowProps {
   customer: Customer;
@@ -30,14 +13,23 @@ interface CustomerRowProps {
 
 export function CustomerRow({ customer, isSelected, ...props }: CustomerRowProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatDigits } = useFormatter();
+  const { memberOfCfug, memberNo, ward, phone, address } = customer;
+  const memberLabel = memberNo
+    ? t('customers.number', { memberNo: formatDigits(memberNo) })
+    : t('customers.member');
+  const details = [
+    ward && t('customers.wardWithNumber', { ward: formatDigits(ward) }),
+    phone ? formatDigits(phone) : address,
+  ];
   return (
     <ListRow
       {...props}
-      leading={<Avatar name={customer.name} tone={customer.memberOfCfug ? 'primary' : 'neutral'} />}
+      leading={<Avatar name={customer.name} tone={memberOfCfug ? 'primary' : 'neutral'} />}
       title={customer.name}
-      subtitle={describeCustomer(customer, t, formatter)}
-      trailing={isSelected ? <Icon name="check-circle" color="primary" /> : undefined}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={memberOfCfug ? memberLabel : undefined}
+      trailing={isSelected ? <Icon name="check-circle" color="primary" /> : null}
     />
   );
 }

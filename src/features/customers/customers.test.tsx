@@ -70,6 +70,15 @@ describe('the customer form', () => {
     expect(database.customers.list().filter(({ name }) => name === 'Gita Bote')).toHaveLength(1);
   });
 
+  it('turns on membership when a member number is typed', async () => {
+    await renderCustomers({ route: '/customer-form' });
+
+    fireEvent(screen.getByLabelText('Member no.'), 'change', { nativeEvent: { text: '3' } });
+    await advanceTime(100);
+
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
+
   it('requires a name', async () => {
     const { t } = await renderCustomers({ route: '/customer-form' });
 

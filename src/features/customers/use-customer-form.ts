@@ -29,6 +29,7 @@ export interface CustomerForm {
   /** Found by the last submission, which therefore saved nothing. */
   duplicates: LikelyDuplicate[];
   saveError: unknown;
+  markAsMember: () => void;
   submit: () => void;
   /** Saves although `duplicates` exist. */
   submitAnyway: () => void;
@@ -75,7 +76,7 @@ export function useCustomerForm({
   const [duplicates, setDuplicates] = useState<LikelyDuplicate[]>([]);
   const [saveError, setSaveError] = useState<unknown>(null);
   const isSaved = useRef(false);
-  const { control, handleSubmit, formState } = useSchemaForm(
+  const { control, handleSubmit, formState, setValue } = useSchemaForm(
     customerSchema,
     createDefaultValues(original, queryText.trim()),
   );
@@ -113,6 +114,7 @@ export function useCustomerForm({
     isDirty: formState.isDirty,
     duplicates,
     saveError,
+    markAsMember: () => setValue('memberOfCfug', true, { shouldDirty: true }),
     submit: () => void handleSubmit((fields) => saveCustomer(fields, false))(),
     submitAnyway: () => void handleSubmit((fields) => saveCustomer(fields, true))(),
     dismissDuplicates: () => setDuplicates([]),

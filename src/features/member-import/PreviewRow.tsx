@@ -10,7 +10,7 @@ export function PreviewRow({ row }: { row: ImportRow }): ReactElement {
   const { fault, memberNo, ward, phone } = row;
   const details = [
     row.sheetName,
-    memberNo && t('customers.memberWithNumber', { memberNo: formatDigits(memberNo) }),
+    memberNo && t('customers.number', { memberNo: formatDigits(memberNo) }),
     ward && t('customers.wardWithNumber', { ward: formatDigits(ward) }),
     phone && formatDigits(phone),
     row.address,

@@ -35,7 +35,13 @@ export type ImportStep =
   | { name: 'start' }
   | { name: 'checking'; fileName: string }
   | { name: 'failed'; fileName: string; message: string; retry?: () => void }
-  | { name: 'preview'; fileName: string; preview: ImportPreview; isSaving: boolean; save(): void }
+  | {
+      name: 'preview';
+      fileName: string;
+      preview: ImportPreview;
+      isSaving: boolean;
+      save: () => void;
+    }
   | { name: 'done'; fileName: string; result: ImportResult };
 
 /** Returns null when the failure is not the file's, so that a retry may succeed. */

@@ -5,7 +5,7 @@ export const customers = {
   import: 'Import members',
   member: 'Member',
   nonMember: 'Not a member',
-  memberWithNumber: 'Member {{memberNo}}',
+  number: 'No. {{memberNo}}',
   wardWithNumber: 'Ward {{ward}}',
   noResults: 'Try the phone or member number, or add a new customer.',
   empty: {

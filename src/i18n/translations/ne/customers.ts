@@ -8,7 +8,7 @@ export const customers: Translation<typeof english> = {
   import: 'उपभोक्ता सूची ल्याउनुहोस्',
   member: 'उपभोक्ता',
   nonMember: 'गैर-उपभोक्ता',
-  memberWithNumber: 'उपभोक्ता {{memberNo}}',
+  number: 'नं. {{memberNo}}',
   wardWithNumber: 'वडा {{ward}}',
   noResults: 'फोन वा सदस्यता नम्बरले खोज्नुहोस्, वा नयाँ ग्राहक थप्नुहोस्।',
   empty: {
