@@ -1,11 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { useUpdateSettings } from '@/components/use-update-settings';
 import type { PrinterSettings } from '@/domain/device-settings';
 import type { PrintFault } from '@/printing/print-outcome';
 import { useSettings } from '@/store/app-context';
 import { useOffice } from '@/store/office-context';
-
-import { useUpdatePrinterSettings } from './use-update-printer-settings';
 
 type ImageMode = PrinterSettings['imageMode'];
 
@@ -27,7 +26,7 @@ const OTHER_IMAGE_MODE: Record<ImageMode, ImageMode> = { raster: 'column', colum
 /** The other image mode is kept only when the user confirms that it printed clearly. */
 export function useTestPrint(onJobEnded: () => void): TestPrint {
   const imageMode = useSettings((settings) => settings.imageMode);
-  const updateSettings = useUpdatePrinterSettings();
+  const updateSettings = useUpdateSettings();
   const { printQueue } = useOffice();
   const [step, setStep] = useState<TestPrintStep>({ name: 'idle' });
   /** Set while the other mode is on trial. */
