@@ -23,6 +23,8 @@ const HAPTIC_PATTERNS = {
   valid: [heavy],
   unconfirmed: [light, heavy],
   used: [heavy, heavy],
+  outsideValidity: [heavy, heavy, heavy],
+  unknown: [light, light, light],
   invalid: [heavy, heavy, heavy, heavy],
 } satisfies Record<string, Pulse[]>;
 

@@ -3,6 +3,7 @@ import { getCodeValidityDate } from '@/domain/code-id';
 import { type Scan, selectFirstEntry } from '@/domain/scans';
 
 import { DatedTable } from './dated-table';
+import { HeadCount } from './head-count';
 import type { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
 
@@ -17,6 +18,8 @@ export class ScanRepository {
   readonly table: DatedTable<Scan>;
   /** Partitioned by the validity date in the code id, so a verdict needs a single read. */
   readonly firstEntries: DatedTable<FirstEntry>;
+  /** Built on first use and updated by each write, so a new scan never rereads the day. */
+  private headCount: HeadCount | null = null;
 
   constructor(private readonly context: RepositoryContext) {
     this.table = new DatedTable(context.store, 'scan');
@@ -24,7 +27,10 @@ export class ScanRepository {
   }
 
   save(scan: Scan): void {
-    this.context.outbox.save({ type: 'scan', data: scan });
+    this.context.changes.runBatch(() => {
+      this.context.outbox.save({ type: 'scan', data: scan });
+      this.headCount?.addScan(scan);
+    });
   }
 
   /** Returns the confirmed scan that stands. Any other confirmed scan of the code is a duplicate. */
@@ -44,6 +50,14 @@ export class ScanRepository {
     );
   }
 
+  /** Returns the number of people admitted on `businessDate` at every checkpoint. */
+  getHeadCount(businessDate: string): number {
+    if (this.headCount?.businessDate !== businessDate) {
+      this.headCount = new HeadCount(businessDate, this.listByDate(businessDate));
+    }
+    return this.headCount.total;
+  }
+
   storeAccepted(scan: Scan): void {
     if (scan.result === 'valid' && scan.codeId !== null) {
       const partition = this.getEntryPartition(scan.codeId);
@@ -51,6 +65,7 @@ export class ScanRepository {
       partition?.put({ id: scan.codeId, scan: selectFirstEntry(storedScan, scan) });
     }
     this.table.getPartition(getBusinessDate(new Date(scan.at))).put(scan);
+    this.headCount?.addScan(scan);
     this.context.changes.publish('scans');
   }
 

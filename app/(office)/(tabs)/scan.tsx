@@ -1,1 +1,1 @@
-export { OfficeHeader as default } from '@/components/OfficeHeader';
+export { ScanScreen as default } from '@/features/scanning';

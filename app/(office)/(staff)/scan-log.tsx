@@ -1,0 +1,1 @@
+export { ScanLogScreen as default } from '@/features/scanning';

@@ -1,0 +1,2 @@
+export { ScanLogScreen } from './ScanLogScreen';
+export { ScanScreen } from './ScanScreen';
