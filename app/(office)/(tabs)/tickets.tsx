@@ -1,1 +1,1 @@
-export { OfficeHeader as default } from '@/components/OfficeHeader';
+export { TicketsScreen as default } from '@/features/tickets';

@@ -1,1 +1,31 @@
-export const tickets = {} as const;
+export const tickets = {
+  takings_one: 'today · {{count}} ticket',
+  takings_other: 'today · {{count}} tickets',
+  chooseType: 'Issue a ticket',
+  adultPrice: '{{price}} / adult',
+  startingPrice: 'From {{price}}',
+  visitDate: 'Visit date',
+  pickDate: 'Another date',
+  bands: { adults: 'Adults', children: 'Children', saarc: 'SAARC', foreigners: 'Foreigners' },
+  priceEach: '{{price}} each',
+  partySize: '{{size}} of {{maxParty}} people',
+  issueAndPrint: 'Issue & Print',
+  empty: {
+    title: 'No tickets yet',
+    adminMessage: 'Add a jungle pass, safari or ride to the price list to start issuing tickets.',
+    clerkMessage: 'Ask your office admin to add tickets to the price list.',
+  },
+  notOnSale: {
+    title: 'This ticket is not on sale',
+    message: 'Go back and choose another, or ask your office admin.',
+  },
+  errors: {
+    party_too_large: 'Too many people. The limit for one ticket is {{maxParty}}.',
+    party_empty: 'Add at least one person.',
+    invalid_count: 'Enter whole numbers of people.',
+    saarc_not_offered: 'This ticket no longer has a SAARC price. Count them as foreigners.',
+    invalid_date: 'Choose the visit date.',
+    date_in_past: 'This date has passed. Choose today or later.',
+    date_too_far: 'Choose a date within a year.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { IssueTicketScreen as default } from '@/features/tickets';

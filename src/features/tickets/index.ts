@@ -1,0 +1,2 @@
+export { IssueTicketScreen } from './IssueTicketScreen';
+export { TicketsScreen } from './TicketsScreen';
