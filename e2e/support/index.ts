@@ -6,4 +6,5 @@ export { ApiUser } from './api-user';
 export { type OpenPhone, SMALL_PHONE_VIEWPORT, test } from './fixtures';
 export { createOffice, createUniqueEmail, createUniqueOfficeCode, type TestOffice } from './office';
 export type { Phone } from './phone';
+export { addTicket, getBillOverrides, scanCode } from './scanning';
 export { defineScenario, type ScenarioContext } from './scenario';

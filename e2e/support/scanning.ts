@@ -1,6 +1,33 @@
 import { expect, type Locator } from '@playwright/test';
 
+import type { BillContext } from '@/domain/bill-context';
+import type { Ticket } from '@/domain/bills';
+import { buildTicket } from '@test/factories';
+
+import type { TestOffice } from './office';
 import type { Phone } from './phone';
+
+/** Makes the record builders issue and sign a bill as the first clerk of `office`, now. */
+export function getBillOverrides({ id, code, clerk1 }: TestOffice): Partial<BillContext> {
+  return {
+    officeId: id,
+    officeCode: code,
+    officeSecret: clerk1.session.officeSecret,
+    clerkUid: clerk1.uid,
+    now: new Date(),
+  };
+}
+
+/** Puts a ticket on the server: by default, today's jungle pass for 4 people. */
+export async function addTicket(
+  office: TestOffice,
+  overrides: Partial<Ticket> = {},
+): Promise<Ticket> {
+  const { id: typeId } = await office.addTicketType();
+  const ticket = buildTicket({ typeId, ...overrides }, getBillOverrides(office));
+  await office.clerk1.pushRecords([{ type: 'ticket', data: ticket }]);
+  return ticket;
+}
 
 /** Holds `code` before the camera until its verdict appears. Returns the verdict sheet. */
 export async function scanCode(phone: Phone, code: string): Promise<Locator> {

@@ -5,37 +5,50 @@ export interface Takings {
   billCount: number;
 }
 
+export interface TakingsFilter {
+  /** Null selects every clerk. */
+  clerkUid: string | null;
+  isTicketsOnly: boolean;
+}
+
+type BillGroup = Pick<Bill, 'clerkUid' | 'type'>;
+
+function matchesFilter({ clerkUid, type }: BillGroup, filter: TakingsFilter): boolean {
+  return (filter.clerkUid ?? clerkUid) === clerkUid && (!filter.isTicketsOnly || type === 'ticket');
+}
+
 /** Running sums of one business date's bills, so that a new bill costs no pass over the day. */
 export class DailyTakings {
-  private readonly billsById = new Map<string, Pick<Bill, 'clerkUid' | 'total'>>();
-  /** The null key holds the whole office. */
-  private readonly sumsByClerk = new Map<string | null, Takings>();
+  private readonly billsById = new Map<string, BillGroup & Pick<Bill, 'total'>>();
+  /** One sum for each clerk and bill type. */
+  private readonly sumsByGroup = new Map<string, BillGroup & Takings>();
 
   constructor(readonly businessDate: string) {}
 
   /** Ignores a bill that was added before. */
-  addBill({ id, clerkUid, total }: Bill): void {
+  addBill({ id, clerkUid, type, total }: Bill): void {
     if (this.billsById.has(id)) return;
-    this.billsById.set(id, { clerkUid, total });
-    for (const key of [clerkUid, null]) {
-      const { totalPaisa, billCount } = this.getSum(key);
-      this.sumsByClerk.set(key, { totalPaisa: totalPaisa + total, billCount: billCount + 1 });
-    }
+    this.billsById.set(id, { clerkUid, type, total });
+    const key = `${clerkUid}/${type}`;
+    const sum = this.sumsByGroup.get(key) ?? { clerkUid, type, totalPaisa: 0, billCount: 0 };
+    sum.totalPaisa += total;
+    sum.billCount += 1;
+    this.sumsByGroup.set(key, sum);
   }
 
-  /** A null `clerkUid` selects every clerk. */
-  calculateTakings(clerkUid: string | null, voidedBillIds: ReadonlySet<string>): Takings {
-    let { totalPaisa, billCount } = this.getSum(clerkUid);
+  calculateTakings(filter: TakingsFilter, voidedBillIds: ReadonlySet<string>): Takings {
+    const takings = { totalPaisa: 0, billCount: 0 };
+    for (const sum of this.sumsByGroup.values()) {
+      if (!matchesFilter(sum, filter)) continue;
+      takings.totalPaisa += sum.totalPaisa;
+      takings.billCount += sum.billCount;
+    }
     for (const billId of voidedBillIds) {
       const bill = this.billsById.get(billId);
-      if (bill === undefined || (clerkUid !== null && bill.clerkUid !== clerkUid)) continue;
-      totalPaisa -= bill.total;
-      billCount -= 1;
+      if (bill === undefined || !matchesFilter(bill, filter)) continue;
+      takings.totalPaisa -= bill.total;
+      takings.billCount -= 1;
     }
-    return { totalPaisa, billCount };
-  }
-
-  private getSum(clerkUid: string | null): Takings {
-    return this.sumsByClerk.get(clerkUid) ?? { totalPaisa: 0, billCount: 0 };
+    return takings;
   }
 }

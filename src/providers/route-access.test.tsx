@@ -7,11 +7,13 @@ const SELLING_TABS = ['/', '/tickets'];
 const ADMIN_ROUTES = [
   '/attention',
   '/chhapan-form',
+  '/invite-staff',
   '/member-import',
   '/office-profile',
   '/price-list',
   '/product-form',
   '/staff',
+  '/staff/abc',
   '/ticket-type-form',
 ];
 

@@ -1,24 +1,24 @@
 import { type ReactElement, useState } from 'react';
 
 import { ClockBanner } from '@/components/ClockBanner';
+import { EmptyPriceListView } from '@/components/EmptyPriceListView';
+import { LastBillRow } from '@/components/LastBillRow';
 import { OfficeHeader } from '@/components/OfficeHeader';
 import { TabScreen } from '@/components/TabScreen';
+import { TakingsSummary } from '@/components/TakingsSummary';
 import { Column, Spacer } from '@/design-system';
-import { PRODUCT_KINDS, type Product } from '@/domain/catalog';
+import { listActiveItems, PRODUCT_KINDS, type Product } from '@/domain/catalog';
 import { SetupChecklist } from '@/features/office';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
 
 import { CustomerRow } from './CustomerRow';
-import { LastBillRow } from './LastBillRow';
 import { LineEditor } from './LineEditor';
-import { NoProductsView } from './NoProductsView';
 import { PaymentSection } from './PaymentSection';
 import { ProductGrid } from './ProductGrid';
 import { createSaleDraftStore, SaleDraftContext } from './sale-draft.store';
 import { SaleFooter } from './SaleFooter';
 import { SaleLineList } from './SaleLineList';
-import { TakingsSummary } from './TakingsSummary';
 import {
   useBackButtonGuard,
   useRepeatSaleRequests,
@@ -26,17 +26,8 @@ import {
 } from './use-draft-navigation';
 import { useEditorScroll } from './use-editor-scroll';
 
-/** Oldest first within a kind, so that a tile keeps its position across renames and languages. */
 function queryActiveProducts(database: LocalDatabase): Product[] {
-  return database.products
-    .list()
-    .filter((product) => product.active)
-    .sort(
-      (first, second) =>
-        PRODUCT_KINDS.indexOf(first.kind) - PRODUCT_KINDS.indexOf(second.kind) ||
-        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
-        first.id.localeCompare(second.id),
-    );
+  return listActiveItems(database.products.list(), PRODUCT_KINDS);
 }
 
 export function SellScreen(): ReactElement {
@@ -74,7 +65,7 @@ export function SellScreen(): ReactElement {
               <PaymentSection />
             </>
           ) : (
-            <NoProductsView />
+            <EmptyPriceListView area="sales" icon="storefront-outline" />
           )}
         </Column>
       </TabScreen>

@@ -38,7 +38,9 @@ export function ManualEntrySheet({
       isOpen
       title={t('scanning.manualEntry.title')}
       onClose={onClose}
-      footer={<Button label={t('scanning.manualEntry.check')} icon="magnify" onPress={submitCode} />}
+      footer={
+        <Button label={t('scanning.manualEntry.check')} icon="magnify" onPress={submitCode} />
+      }
     >
       <FormTextField
         control={control}

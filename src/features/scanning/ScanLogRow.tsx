@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Badge, type IconName, KindIcon, IconCircle, ListRow, Row, type Tone } from '@/design-system';
+import {
+  Badge,
+  type IconName,
+  KindIcon,
+  IconCircle,
+  ListRow,
+  Row,
+  type Tone,
+} from '@/design-system';
 import { parseCodeId } from '@/domain/code-id';
 import type { Scan, ScanRefusalReason } from '@/domain/scans';
 import { useFormatter, useTranslation } from '@/i18n';

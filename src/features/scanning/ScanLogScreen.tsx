@@ -33,7 +33,12 @@ export function ScanLogScreen(): ReactElement {
   );
 
   return (
-    <Screen body="list" title={t('scanning.log.title')} subtitle={formatDate(today)} onBack={goBack}>
+    <Screen
+      body="list"
+      title={t('scanning.log.title')}
+      subtitle={formatDate(today)}
+      onBack={goBack}
+    >
       <CardList
         data={scans}
         keyExtractor={(scan) => scan.id}

@@ -54,7 +54,9 @@ export function VerdictSheet(props: VerdictSheetProps): ReactElement {
   const rows = getVerdictRows(verdict, t, formatter);
   const hasAdvice = status === 'invalid' || status === 'unknown' || status === 'unconfirmed';
 
-  const announcement = [title, caption, ...(summary ? [formatItemSummary(summary)] : [])].join('. ');
+  const announcement = [title, caption, ...(summary ? [formatItemSummary(summary)] : [])].join(
+    '. ',
+  );
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (

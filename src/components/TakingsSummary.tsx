@@ -8,7 +8,11 @@ import { useOffice, usePermission } from '@/store/office-context';
 import { useToday } from '@/store/time-hooks';
 
 /** Today's unvoided bills: a clerk's own, or the whole office's for an admin. */
-export function TakingsSummary(): ReactElement {
+export function TakingsSummary({
+  isTicketsOnly = false,
+}: {
+  isTicketsOnly?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoneyCompact } = useFormatter();
   const { uid } = useOffice().session.staff;
@@ -20,9 +24,11 @@ export function TakingsSummary(): ReactElement {
     ({ bills, voids }: LocalDatabase) => {
       if (today === null) return null;
       const voidedBillIds = new Set(voids.list().map(({ billId }) => billId));
-      return bills.getDailyTakings(today).calculateTakings(clerkUid, voidedBillIds);
+      return bills
+        .getDailyTakings(today)
+        .calculateTakings({ clerkUid, isTicketsOnly }, voidedBillIds);
     },
-    [today, clerkUid],
+    [today, clerkUid, isTicketsOnly],
   );
   const takings = useDatabaseQuery(['bills', 'voids'], queryTakings);
 
@@ -32,7 +38,8 @@ export function TakingsSummary(): ReactElement {
         {takings ? formatMoneyCompact(takings.totalPaisa) : '…'}
       </Text>
       <Text preset="caption" color="onHeaderMuted" style={{ flexShrink: 1 }}>
-        {takings && t('sales.takings', { count: takings.billCount })}
+        {takings &&
+          t(isTicketsOnly ? 'tickets.takings' : 'sales.takings', { count: takings.billCount })}
       </Text>
     </Row>
   );

@@ -1,23 +1,30 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { StandardStateView } from '@/components/StandardStateView';
-import { SkeletonList, StateView } from '@/design-system';
+import { type IconName, SkeletonList, StateView } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
 
+import { StandardStateView } from './StandardStateView';
+
+interface EmptyPriceListViewProps {
+  /** The translation area that names what is missing. */
+  area: 'sales' | 'tickets';
+  icon: IconName;
+}
+
 function queryHasSynced(database: LocalDatabase): boolean {
   return database.metadata.get('lastSyncAt') !== undefined;
 }
 
 /** Before the first sync, an empty price list may only mean that it has not arrived. */
-export function NoProductsView(): ReactElement {
+export function EmptyPriceListView({ area, icon }: EmptyPriceListViewProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useOffice();
-  const canAddProducts = usePermission('manageOffice');
+  const canEditPrices = usePermission('manageOffice');
   const hasSynced = useDatabaseQuery(['metadata'], queryHasSynced);
   const { isOnline, isSyncing, failure } = useSyncStatus();
 
@@ -33,11 +40,11 @@ export function NoProductsView(): ReactElement {
   }
   return (
     <StateView
-      icon="storefront-outline"
-      title={t('sales.empty.title')}
-      message={t(canAddProducts ? 'sales.empty.adminMessage' : 'sales.empty.clerkMessage')}
+      icon={icon}
+      title={t(`${area}.empty.title`)}
+      message={t(`${area}.empty.${canEditPrices ? 'adminMessage' : 'clerkMessage'}`)}
       action={
-        canAddProducts
+        canEditPrices
           ? {
               label: t('sales.empty.openPriceList'),
               icon: 'tag-multiple-outline',
