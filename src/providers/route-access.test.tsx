@@ -6,6 +6,7 @@ const GUARD_ROUTES = ['/scan', '/more', '/scan-log', '/settings', '/sync'];
 const SELLING_TABS = ['/', '/tickets'];
 const ADMIN_ROUTES = [
   '/attention',
+  '/attention/abc',
   '/chhapan-form',
   '/invite-staff',
   '/member-import',
@@ -46,15 +47,12 @@ describe('a link opened by a guard', () => {
     expect(screen.getByText(t('common.states.notAllowed.title'))).toBeOnTheScreen();
   });
 
-  it.each(officeRoutes.filter((route) => GUARD_ROUTES.includes(route)))(
-    'opens %s',
-    async (route) => {
-      const { t, view } = await renderApp({ signInAs: 'guard', route });
+  it.each(GUARD_ROUTES)('opens %s', async (route) => {
+    const { t, view } = await renderApp({ signInAs: 'guard', route });
 
-      expect(view.getPathname()).toBe(route);
-      expect(screen.queryByText(t('common.states.notAllowed.title'))).toBeNull();
-    },
-  );
+    expect(view.getPathname()).toBe(route);
+    expect(screen.queryByText(t('common.states.notAllowed.title'))).toBeNull();
+  });
 });
 
 describe('a link opened by a clerk', () => {
@@ -64,14 +62,11 @@ describe('a link opened by a clerk', () => {
     expect(screen.getByRole('tab', { name: 'Sell' })).toBeSelected();
   });
 
-  it.each(officeRoutes.filter((route) => ADMIN_ROUTES.includes(route)))(
-    'is refused for %s',
-    async (route) => {
-      const { t } = await renderApp({ signInAs: 'clerk', route });
+  it.each(ADMIN_ROUTES)('is refused for %s', async (route) => {
+    const { t } = await renderApp({ signInAs: 'clerk', route });
 
-      expect(screen.getByText(t('common.states.notAllowed.title'))).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText(t('common.states.notAllowed.title'))).toBeOnTheScreen();
+  });
 
   it.each(officeRoutes.filter((route) => !ADMIN_ROUTES.includes(route)))(
     'opens %s',

@@ -19,6 +19,7 @@ import {
   act,
   advanceTime,
   fireEvent,
+  press,
   renderApp,
   type RenderAppOptions,
   screen,
@@ -49,11 +50,6 @@ async function showCode(device: TestDevice, text: string, frameCount = 1) {
     act(() => device.state.scanner?.onCodeRead(text));
     await advanceTime(FRAME_INTERVAL_MS);
   }
-}
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
 }
 
 async function admitTicket(device: TestDevice) {

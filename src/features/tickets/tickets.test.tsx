@@ -3,6 +3,7 @@ import { buildSale, buildTicket, buildTicketType, buildVoid, TEST_DATE } from '@
 import {
   advanceTime,
   fireEvent,
+  press,
   renderApp,
   type RenderAppOptions,
   screen,
@@ -16,11 +17,6 @@ async function renderForm(overrides: Partial<TicketType> = {}, options: RenderAp
   const phone = await renderApp({ testOffice, route: '/tickets', ...options });
   await press(/Jungle pass/);
   return { ...phone, ticketType, listBills: () => phone.database.bills.listByDate(TEST_DATE) };
-}
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
 }
 
 async function fillFields(textsByLabel: Record<string, string>) {
