@@ -9,6 +9,7 @@ import {
   screen,
   waitFor,
 } from '@test/render-app';
+import { fillFields } from '@test/screen-actions';
 import { createTestOffice } from '@test/test-office';
 
 async function renderForm(overrides: Partial<TicketType> = {}, options: RenderAppOptions = {}) {
@@ -17,13 +18,6 @@ async function renderForm(overrides: Partial<TicketType> = {}, options: RenderAp
   const phone = await renderApp({ testOffice, route: '/tickets', ...options });
   await press(/Jungle pass/);
   return { ...phone, ticketType, listBills: () => phone.database.bills.listByDate(TEST_DATE) };
-}
-
-async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-  await advanceTime(0);
 }
 
 describe('the Tickets tab', () => {
