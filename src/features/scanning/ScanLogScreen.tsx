@@ -71,7 +71,7 @@ function LogSummary({ scanCount }: { scanCount: number }): ReactElement {
     <HeroCard>
       <Row justify="space-between" wraps gap="sm">
         <Text preset="captionStrong" color="onHeaderMuted">
-          {t('scanning.log.summary', { count: scanCount })}
+          {t('scanning.log.headCount')}
         </Text>
         <SyncBadge />
       </Row>
@@ -79,7 +79,7 @@ function LogSummary({ scanCount }: { scanCount: number }): ReactElement {
         {t('common.counts.people', { count: headCount })}
       </Text>
       <Text preset="caption" color="onHeaderMuted">
-        {syncText}
+        {`${t('scanning.log.scanCount', { count: scanCount })} · ${syncText}`}
       </Text>
     </HeroCard>
   );

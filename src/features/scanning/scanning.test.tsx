@@ -429,7 +429,7 @@ describe('the log', () => {
 
     await advanceTime(5 * 60_000 + 1_000);
 
-    expect(screen.getByText('Last synced 5 minutes ago')).toBeOnTheScreen();
+    expect(screen.getByText('0 scans · Last synced 5 minutes ago')).toBeOnTheScreen();
     expect(screen.getByText('No scans today')).toBeOnTheScreen();
   });
 

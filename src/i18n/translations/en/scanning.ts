@@ -84,8 +84,9 @@ export const scanning = {
   },
   log: {
     title: "Today's scans",
-    summary_one: 'Entered · {{count}} scan',
-    summary_other: 'Entered · {{count}} scans',
+    headCount: 'Entered today',
+    scanCount_one: '{{count}} scan',
+    scanCount_other: '{{count}} scans',
     lastSynced: 'Last synced {{time}}',
     neverSynced: 'Not synced yet',
     unrecognizedCode: 'Unrecognised code',

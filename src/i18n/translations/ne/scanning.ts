@@ -87,8 +87,9 @@ export const scanning: Translation<typeof english> = {
   },
   log: {
     title: 'आजका स्क्यान',
-    summary_one: 'प्रवेश · {{count}} स्क्यान',
-    summary_other: 'प्रवेश · {{count}} स्क्यान',
+    headCount: 'आजको प्रवेश',
+    scanCount_one: '{{count}} स्क्यान',
+    scanCount_other: '{{count}} स्क्यान',
     lastSynced: 'पछिल्लो सिंक: {{time}}',
     neverSynced: 'सिंक भएको छैन',
     unrecognizedCode: 'नचिनिएको कोड',
