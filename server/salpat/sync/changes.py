@@ -12,8 +12,7 @@ from salpat.catalog.schemas import ProductRow, TicketTypeRow
 from salpat.chhapans.models import Chhapan
 from salpat.chhapans.schemas import ChhapanRow
 from salpat.core.schema import ApiModel
-from salpat.customers.models import Customer
-from salpat.customers.schemas import CustomerRow
+from salpat.customers.queries import read_customer_rows
 from salpat.offices.models import Office
 from salpat.offices.schemas import OfficeRow
 from salpat.records.models import Document, Entity, RecordType, StoredRecord
@@ -31,7 +30,6 @@ ENTITY_SOURCES: list[EntitySource] = [
     *GUARD_ENTITY_SOURCES,
     ("products", Product, ProductRow),
     ("ticketTypes", TicketType, TicketTypeRow),
-    ("customers", Customer, CustomerRow),
     ("chhapans", Chhapan, ChhapanRow),
 ]
 
@@ -82,6 +80,9 @@ def read_entity_changes(
         )
         for row_revision, entity in session.exec(query):
             yield Change(row_revision, table, schema.model_validate(entity).model_dump_json())
+    if role != Role.GUARD:
+        for row_revision, row_json in read_customer_rows(session, office.id, revisions, limit):
+            yield Change(row_revision, "customers", row_json)
 
 
 def read_record_changes(

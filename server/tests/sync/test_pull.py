@@ -7,6 +7,8 @@ from sqlalchemy import event
 from sqlmodel import Session
 
 from dev.records import serialize_record
+from salpat.customers.models import Customer
+from salpat.customers.schemas import CustomerRow
 from salpat.edits.schemas import CustomerEdit
 from salpat.installations.models import Installation
 from salpat.offices.models import Office, generate_sync_epoch
@@ -51,6 +53,19 @@ def test_any_page_size_returns_each_row_once(
     for limit in (1, 3, 500):
         assert replace(phone).pull_rows(limit) == expected_rows
     assert len(expected_rows["scans"]) == 4
+
+
+def test_a_pulled_customer_equals_its_schema(
+    clerk_phone: Phone, catalog: Catalog, session: Session
+) -> None:
+    key = {"id": catalog.customer.entity_id, "office_id": clerk_phone.office.id}
+    customer = session.get_one(Customer, key)
+    customer.name, customer.phone = 'सीता "\\', None
+    customer.created_at = START_TIME + timedelta(hours=13, microseconds=45_999)
+    session.commit()
+
+    expected_row = CustomerRow.model_validate(customer).model_dump(mode="json")
+    assert clerk_phone.pull_rows()["customers"] == [expected_row]
 
 
 def test_a_page_holds_at_most_limit_rows(clerk_phone: Phone, catalog: Catalog) -> None:
