@@ -5,6 +5,7 @@ from collections.abc import Collection, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
+from sqlalchemy import select as select_columns
 from sqlmodel import Session, col, select
 
 from salpat.attention.findings import Finding, replace_findings
@@ -25,17 +26,22 @@ class PriceKey(NamedTuple):
     price: int
 
 
+class Charge(NamedTuple):
+    bill_id: UUID
+    name_en: str
+    name_ne: str
+    key: PriceKey
+
+
 def check_prices(session: Session, office_id: UUID, bill_ids: Collection[UUID]) -> None:
     if not bill_ids:
         return
     listed_prices = load_listed_prices(session, office_id)
     unlisted_prices: dict[UUID, list[ChargedPrice]] = defaultdict(list)
-    for item, key in load_charged_prices(session, office_id, bill_ids):
+    for bill_id, name_en, name_ne, key in load_charges(session, office_id, bill_ids):
         if key not in listed_prices:
-            unlisted_prices[item.bill_id].append(
-                ChargedPrice(
-                    name_en=item.name_en, name_ne=item.name_ne, field=key.field, price=key.price
-                )
+            unlisted_prices[bill_id].append(
+                ChargedPrice(name_en=name_en, name_ne=name_ne, field=key.field, price=key.price)
             )
     bills = load_by_ids(session, BillEntry, office_id, unlisted_prices)
     findings = [create_finding(bill, unlisted_prices[bill.id]) for bill in bills]
@@ -66,17 +72,24 @@ def load_listed_prices(session: Session, office_id: UUID) -> set[PriceKey]:
     }
 
 
-def load_charged_prices(
-    session: Session, office_id: UUID, bill_ids: Collection[UUID]
-) -> Iterator[tuple[SaleLineEntry | TicketEntry, PriceKey]]:
-    lines = select(SaleLineEntry).where(
-        SaleLineEntry.office_id == office_id,
+def load_charges(session: Session, office_id: UUID, bill_ids: Collection[UUID]) -> Iterator[Charge]:
+    # Columns only: model instances of a full push's lines take a fifth of its time to build.
+    lines = select_columns(
+        col(SaleLineEntry.bill_id),
+        col(SaleLineEntry.name_en),
+        col(SaleLineEntry.name_ne),
+        col(SaleLineEntry.product_id),
+        col(SaleLineEntry.is_member_price),
+        col(SaleLineEntry.unit_price),
+    ).where(
+        col(SaleLineEntry.office_id) == office_id,
         is_any_of(col(SaleLineEntry.bill_id), bill_ids),
         ~is_voided(office_id, col(SaleLineEntry.bill_id)),
     )
-    for line in session.exec(lines.order_by(col(SaleLineEntry.line_index))):
-        field = PriceField.MEMBER_PRICE if line.is_member_price else PriceField.UNIT_PRICE
-        yield line, PriceKey(line.product_id, field, line.unit_price)
+    line_rows = session.connection().execute(lines.order_by(col(SaleLineEntry.line_index))).all()
+    for bill_id, name_en, name_ne, product_id, is_member_price, unit_price in line_rows:
+        field = PriceField.MEMBER_PRICE if is_member_price else PriceField.UNIT_PRICE
+        yield Charge(bill_id, name_en, name_ne, PriceKey(product_id, field, unit_price))
 
     tickets = select(TicketEntry).where(
         TicketEntry.office_id == office_id,
@@ -92,7 +105,8 @@ def load_charged_prices(
             (PriceField.FLAT_FEE, 1, ticket.flat_fee),
         ):
             if count > 0:
-                yield ticket, PriceKey(ticket.type_id, field, price or 0)
+                key = PriceKey(ticket.type_id, field, price or 0)
+                yield Charge(ticket.bill_id, ticket.name_en, ticket.name_ne, key)
 
 
 def create_finding(bill: BillEntry, prices: list[ChargedPrice]) -> Finding:
