@@ -85,6 +85,18 @@ describe('the bill list', () => {
     expect(database.voids.find(OLD_SALE.id)?.id).toBe(billVoid.id);
   });
 
+  it('fetches every page of an older day', async () => {
+    const sales = Array.from({ length: 150 }, () => buildSale({ createdAt: OLD_SALE.createdAt }));
+    const { device } = await renderBills({}, sales.map(createBillRecord));
+    device.state.pickedDate = OLD_DATE;
+
+    await press('Pick a day');
+    await advanceTime(100);
+    await advanceTime(100);
+
+    expect(screen.getByText(/151 bills/)).toBeOnTheScreen();
+  });
+
   it('finds an older bill by its whole number', async () => {
     await renderBills();
 

@@ -20,14 +20,13 @@ const FIRST_CURSOR: string | undefined = undefined;
 export function useServerBills(filter: BillHistoryFilter | null): ServerBills {
   const { api, database } = useOffice();
   const { isOnline } = useSyncStatus();
-  const query =
-    useInfiniteQuery({
-      queryKey: ['billHistory', filter],
-      queryFn: ({ pageParam }) => filter && fetchBillHistory(api, filter, pageParam),
-      initialPageParam: FIRST_CURSOR,
-      getNextPageParam: (page) => page?.nextCursor,
-      enabled: filter !== null && isOnline,
-    });
+  const query = useInfiniteQuery({
+    queryKey: ['billHistory', filter],
+    queryFn: ({ pageParam }) => filter && fetchBillHistory(api, filter, pageParam),
+    initialPageParam: FIRST_CURSOR,
+    getNextPageParam: (page) => page?.nextCursor,
+    enabled: filter !== null && isOnline,
+  });
   const { data, fetchNextPage } = query;
   const serverBills = useMemo(
     () => data?.pages.flatMap((page) => page?.serverBills ?? []) ?? [],

@@ -24,9 +24,9 @@ function CustomerEditor(props: { customer?: Customer; queryText?: string }): Rea
   const form = useCustomerForm({ ...props, onSaved: leaveForm });
   const allowLeaving = useDiscardGuard(form.isDirty);
 
-  function leaveForm({ id, name }: Customer): void {
+  function leaveForm({ id }: Customer): void {
     allowLeaving();
-    showToast({ tone: 'success', message: t('customers.form.saved', { name }) });
+    showToast({ tone: 'success', message: t('customers.form.saved') });
     if (props.customer) goBack();
     else router.replace(`/customers/${id}`);
   }

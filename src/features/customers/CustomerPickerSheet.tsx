@@ -75,6 +75,7 @@ function OpenCustomerPicker({
               icon="account-off-outline"
               tone="neutral"
               title={t('customers.picker.none')}
+              trailing={null}
               onPress={() => selectCustomer(null)}
             />
           </ListGroup>

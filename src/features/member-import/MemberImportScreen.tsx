@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { goBack } from '@/components/navigation';
-import { StandardStateView } from '@/components/StandardStateView';
+import { RequestErrorView } from '@/components/RequestErrorView';
 import { Button, Card, KeyValueRow, Screen, SkeletonList, StateView, Text } from '@/design-system';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { ImportResult } from '@/services/api/member-import-api';
@@ -45,9 +45,9 @@ function StepBody({ step }: { step: ImportStep }): ReactElement {
         </>
       );
     case 'failed':
-      return step.retry ? (
-        <StandardStateView state="error" message={step.message} onRetry={step.retry} />
-      ) : (
+      return <RequestErrorView error={step.error} onRetry={step.retry} />;
+    case 'refused':
+      return (
         <StateView
           icon="file-alert-outline"
           tone="danger"
@@ -79,10 +79,10 @@ function StepFooter({ step, onPickFile }: StepFooterProps): ReactElement | null 
   switch (step.name) {
     case 'checking':
       return null;
-    case 'start':
     case 'failed':
-      if (step.name === 'failed' && step.retry)
-        return <Button variant="secondary" {...pickAction} />;
+      return <Button variant="secondary" {...pickAction} />;
+    case 'start':
+    case 'refused':
       return (
         <>
           <Button

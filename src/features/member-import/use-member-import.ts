@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessageKey, showErrorToast } from '@/components/error-messages';
+import { showErrorToast } from '@/components/error-messages';
 import { playHaptic } from '@/design-system';
 import { LIMITS } from '@/domain/limits';
 import { type Formatter, type Translator, useFormatter, useTranslation } from '@/i18n';
@@ -34,7 +34,8 @@ class FileTooLargeError extends Error {}
 export type ImportStep =
   | { name: 'start' }
   | { name: 'checking'; fileName: string }
-  | { name: 'failed'; fileName: string; message: string; retry?: () => void }
+  | { name: 'refused'; fileName: string; message: string }
+  | { name: 'failed'; fileName: string; error: unknown; retry: () => void }
   | {
       name: 'preview';
       fileName: string;
@@ -113,9 +114,8 @@ export function useMemberImport(): { step: ImportStep; pickFile: () => void } {
       };
     }
     const message = describeFileProblem(t, formatter, error);
-    if (message !== null) return { name: 'failed', fileName, message };
-    const retry = (): void => previewMutation.mutate(file);
-    return { name: 'failed', fileName, message: t(getErrorMessageKey(error)), retry };
+    if (message !== null) return { name: 'refused', fileName, message };
+    return { name: 'failed', fileName, error, retry: () => previewMutation.mutate(file) };
   }
 
   return {

@@ -26,7 +26,7 @@ export const customers = {
     editTitle: 'Edit customer',
     memberHint: 'Members pay the member price.',
     save: 'Save customer',
-    saved: '{{name}} saved',
+    saved: 'Customer saved',
   },
   duplicate: {
     title: 'Already in the list?',

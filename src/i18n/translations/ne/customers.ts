@@ -29,7 +29,7 @@ export const customers: Translation<typeof english> = {
     editTitle: 'ग्राहक सच्याउनुहोस्',
     memberHint: 'उपभोक्तालाई उपभोक्ता दर लाग्छ।',
     save: 'ग्राहक सेभ गर्नुहोस्',
-    saved: '{{name}} सेभ भयो',
+    saved: 'ग्राहक सेभ भयो',
   },
   duplicate: {
     title: 'सूचीमा पहिल्यै हुनुहुन्छ कि?',
