@@ -1,4 +1,4 @@
-import { formatBillNumber } from '@/domain/bill-number';
+import { formatBillNumber, parseBillNumber } from '@/domain/bill-number';
 import { type Bill, mergePrintProgress, type PrintProgress, type Sale } from '@/domain/bills';
 import { getBusinessDate } from '@/domain/business-date';
 import type { Accepted } from '@/services/api/wire-format';
@@ -6,8 +6,10 @@ import type { Accepted } from '@/services/api/wire-format';
 import { BillCounter } from './bill-counter';
 import { DailyTakings } from './daily-takings';
 import { DatedTable } from './dated-table';
+import { attemptWrite } from './json-store';
 import type { Metadata } from './metadata';
 import { overlayRows, type RepositoryContext } from './repository-context';
+import { isBill } from './row-shapes';
 
 export interface BillNumberContext {
   officeCode: string;
@@ -25,10 +27,16 @@ export class BillRepository {
     private readonly context: RepositoryContext,
     private readonly metadata: Metadata,
   ) {
-    this.table = new DatedTable(context.store, 'bill');
-    this.counter = new BillCounter(context.store);
+    this.table = new DatedTable(context.store, 'bill', isBill);
+    this.counter = new BillCounter(context.store, (businessDate) =>
+      this.table
+        .listByDate(businessDate)
+        .filter((bill) => this.isFromThisPhone(bill))
+        .map((bill) => bill.billNo),
+    );
     for (const entry of context.outbox.list()) {
-      if (entry.type === 'bill' && !entry.isPrintUpdate) this.counter.markUsed(entry.data.billNo);
+      if (entry.type !== 'bill' || entry.isPrintUpdate || entry.isResend) continue;
+      this.counter.markUsed(entry.data.billNo);
     }
   }
 
@@ -49,6 +57,7 @@ export class BillRepository {
       this.context.outbox.save({ type: 'bill', data: bill });
       this.addToTakings(bill, businessDate);
       this.counter.markUsed(bill.billNo);
+      attemptWrite(() => this.counter.persist());
     });
     return bill;
   }
@@ -79,6 +88,10 @@ export class BillRepository {
   /** Returns the highest sequence that this phone has used on `businessDate`, or 0. */
   getLastSequence(businessDate: string): number {
     return this.counter.getNextSequence(businessDate) - 1;
+  }
+
+  isFromThisPhone({ billNo }: Bill): boolean {
+    return parseBillNumber(billNo)?.deviceShort === this.metadata.get('deviceShort');
   }
 
   /** Returns the business dates that have bills. */

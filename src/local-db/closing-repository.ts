@@ -1,4 +1,3 @@
-import { parseBillNumber } from '@/domain/bill-number';
 import type { Bill } from '@/domain/bills';
 import { getBusinessDate } from '@/domain/business-date';
 import {
@@ -11,9 +10,9 @@ import {
 import type { Closing, ClosingSummary } from '@/domain/closings';
 
 import type { BillRepository } from './bill-repository';
-import type { Metadata } from './metadata';
 import { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
+import { isClosing, isLedgerRow } from './row-shapes';
 import type { VoidRepository } from './void-repository';
 
 interface LedgerRow {
@@ -31,12 +30,11 @@ export class ClosingRepository {
 
   constructor(
     private readonly context: RepositoryContext,
-    private readonly metadata: Metadata,
     private readonly bills: BillRepository,
     private readonly voids: VoidRepository,
   ) {
-    this.table = new RecordTable(context.store, 'closing');
-    this.ledgers = new RecordTable(context.store, 'closing-ledger');
+    this.table = new RecordTable(context.store, 'closing', isClosing);
+    this.ledgers = new RecordTable(context.store, 'closing-ledger', isLedgerRow);
   }
 
   get(id: string): Closing | undefined {
@@ -83,7 +81,7 @@ export class ClosingRepository {
       .listDates()
       .filter((date) => date < cutoffDate)
       .flatMap((date) => this.bills.listByDate(date))
-      .filter((bill) => this.isFromThisPhone(bill));
+      .filter((bill) => this.bills.isFromThisPhone(bill));
     const clerkUids = new Set([
       ...this.ledgers.listIds(),
       ...oldBills.map((bill) => bill.clerkUid),
@@ -131,10 +129,6 @@ export class ClosingRepository {
   }
 
   private selectOwnBills(clerkUid: string, bills: Bill[]): Bill[] {
-    return bills.filter((bill) => bill.clerkUid === clerkUid && this.isFromThisPhone(bill));
-  }
-
-  private isFromThisPhone({ billNo }: Bill): boolean {
-    return parseBillNumber(billNo)?.deviceShort === this.metadata.get('deviceShort');
+    return bills.filter((bill) => bill.clerkUid === clerkUid && this.bills.isFromThisPhone(bill));
   }
 }

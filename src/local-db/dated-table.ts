@@ -1,5 +1,6 @@
 import type { JsonStore } from './json-store';
 import { RecordTable, type Row } from './record-table';
+import type { ShapeCheck } from './shape-check';
 
 /** Today and one other day: bounds the heap however many days the phone holds. */
 const CACHED_DATE_COUNT = 2;
@@ -12,12 +13,13 @@ export class DatedTable<TableRow extends Row> {
   constructor(
     private readonly store: JsonStore,
     private readonly name: string,
+    private readonly hasShape: ShapeCheck,
   ) {}
 
   getPartition(date: string): RecordTable<TableRow> {
     let partition = this.partitions.get(date);
     if (partition === undefined) {
-      partition = new RecordTable(this.store, `${this.name}/${date}`);
+      partition = new RecordTable(this.store, `${this.name}/${date}`, this.hasShape);
       this.partitions.set(date, partition);
     }
     return partition;

@@ -2,6 +2,7 @@ import type { Edit, EditOf, EntityByType, EntityType } from '@/domain/catalog';
 
 import { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
+import { ENTITY_SHAPES } from './row-shapes';
 
 /** The server's rows of one entity type, with this phone's pending edits laid over them. */
 export class EntityRepository<Type extends EntityType> {
@@ -9,9 +10,9 @@ export class EntityRepository<Type extends EntityType> {
 
   constructor(
     protected readonly context: RepositoryContext,
-    private readonly entityType: Type,
+    readonly entityType: Type,
   ) {
-    this.table = new RecordTable(context.store, entityType);
+    this.table = new RecordTable(context.store, entityType, ENTITY_SHAPES[entityType]);
   }
 
   get(id: string): EntityByType[Type] | undefined {

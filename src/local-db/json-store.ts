@@ -1,9 +1,23 @@
 import type { KeyValueStore } from '@/services/services';
 
+import { matchObject, type ShapeCheck } from './shape-check';
+
+const DAMAGE_PARTITION = 'damage';
+const DAMAGE_MARKER_ID = 'discarded-row';
+
 export class StorageWriteError extends Error {
   constructor(key: string, cause: unknown) {
     super(`Could not write key "${key}" to the local store`, { cause });
     this.name = 'StorageWriteError';
+  }
+}
+
+/** Runs a write that the caller can do without, such as a second copy on a full disk. */
+export function attemptWrite(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) throw error;
   }
 }
 
@@ -20,19 +34,40 @@ export class JsonStore {
     }
   }
 
-  read<Value>(partition: string, id: string): Value | undefined {
-    return parseObject<Value>(this.storage.getString(`${partition}/${id}`));
+  has(partition: string, id: string): boolean {
+    return this.keysByPartition.get(partition)?.has(`${partition}/${id}`) ?? false;
   }
 
-  /** With `substring`, parses only the values whose JSON text contains it. */
-  readAll<Value>(partition: string, substring = ''): Value[] {
+  /** An unreadable value reads as absent and stays in storage. */
+  read<Value>(partition: string, id: string, hasShape: ShapeCheck): Value | undefined {
+    return parseObject<Value>(this.storage.getString(`${partition}/${id}`), hasShape);
+  }
+
+  /** Reads a copy of a server row. An unreadable one is discarded, and the damage recorded. */
+  readRow<Value>(partition: string, id: string, hasShape: ShapeCheck): Value | undefined {
+    const value = this.read<Value>(partition, id, hasShape);
+    if (value === undefined && this.has(partition, id)) this.discardRow(partition, id);
+    return value;
+  }
+
+  /** As `readRow`, for the values whose JSON text contains `substring`. */
+  readRows<Value>(partition: string, hasShape: ShapeCheck, substring = ''): Value[] {
     const values: Value[] = [];
     for (const key of this.keysByPartition.get(partition) ?? []) {
       const text = this.storage.getString(key);
-      const value = text?.includes(substring) ? parseObject<Value>(text) : undefined;
-      if (value !== undefined) values.push(value);
+      if (!text?.includes(substring)) continue;
+      const value = parseObject<Value>(text, hasShape);
+      if (value === undefined) this.discardRow(partition, key.slice(partition.length + 1));
+      else values.push(value);
     }
     return values;
+  }
+
+  /** Calls `startRepair` if a row was discarded since the last call. */
+  handleDamage(startRepair: () => void): void {
+    if (!this.has(DAMAGE_PARTITION, DAMAGE_MARKER_ID)) return;
+    startRepair();
+    this.remove(DAMAGE_PARTITION, DAMAGE_MARKER_ID);
   }
 
   write(partition: string, id: string, value: object): void {
@@ -43,7 +78,11 @@ export class JsonStore {
 
   remove(partition: string, id: string): void {
     const key = `${partition}/${id}`;
-    this.storage.remove(key);
+    try {
+      this.storage.remove(key);
+    } catch (error) {
+      throw new StorageWriteError(key, error);
+    }
     const keys = this.getKeys(partition);
     keys.delete(key);
     if (keys.size === 0) this.keysByPartition.delete(partition);
@@ -62,6 +101,13 @@ export class JsonStore {
     return this.storage.flush();
   }
 
+  private discardRow(partition: string, id: string): void {
+    attemptWrite(() => {
+      this.write(DAMAGE_PARTITION, DAMAGE_MARKER_ID, {});
+      this.remove(partition, id);
+    });
+  }
+
   private getKeys(partition: string): Set<string> {
     let keys = this.keysByPartition.get(partition);
     if (keys === undefined) {
@@ -72,12 +118,15 @@ export class JsonStore {
   }
 }
 
-/** An unreadable value reads as absent and stays in storage. */
-export function parseObject<Value>(text: string | undefined): Value | undefined {
+/** Returns undefined unless `text` is JSON that passes `hasShape`. */
+export function parseObject<Value>(
+  text: string | undefined,
+  hasShape: ShapeCheck = matchObject({}),
+): Value | undefined {
   if (text === undefined) return undefined;
   try {
     const value: unknown = JSON.parse(text);
-    return typeof value === 'object' && value !== null ? (value as Value) : undefined;
+    return hasShape(value) ? (value as Value) : undefined;
   } catch {
     return undefined;
   }

@@ -40,6 +40,8 @@ export class LocalDatabase {
     this.metadata = new Metadata(this.store, this.changes);
     migrateFormat(this.store, this.metadata);
     this.outbox = new Outbox(this.store, this.changes);
+    // Printing and pushing await a flush of their own, and report its failure.
+    this.outbox.subscribeToSaves(() => void this.flush().catch(() => undefined));
 
     const context = { store: this.store, outbox: this.outbox, changes: this.changes };
     this.offices = new EntityRepository(context, 'office');
@@ -52,7 +54,7 @@ export class LocalDatabase {
     this.chhapans = new ChhapanRepository(context, this.bills, this.voids);
     this.passes = new PassRepository(context);
     this.scans = new ScanRepository(context);
-    this.closings = new ClosingRepository(context, this.metadata, this.bills, this.voids);
+    this.closings = new ClosingRepository(context, this.bills, this.voids);
   }
 
   getCalendarTable(): CalendarTable {
@@ -81,6 +83,12 @@ export class LocalDatabase {
       for (const customer of rows.customers ?? []) this.customers.storeServerRow(customer);
       for (const chhapan of rows.chhapans ?? []) this.chhapans.storeServerRow(chhapan);
     });
+  }
+
+  /** Returns the pull cursor, which restarts from zero after an unreadable row was discarded. */
+  getCursor(): string {
+    this.store.handleDamage(() => this.metadata.set('cursor', ''));
+    return this.metadata.get('cursor') ?? '';
   }
 
   /** Resolves when every earlier write would survive a power loss. */

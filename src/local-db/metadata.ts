@@ -1,8 +1,19 @@
 import type { CalendarTable } from '@/domain/bikram-sambat';
 import type { PhoneSyncSnapshot } from '@/domain/report-completeness';
+import type { KeyValueStore } from '@/services/services';
 
 import type { ChangeFeed } from './change-feed';
 import type { JsonStore } from './json-store';
+import {
+  allowNull,
+  isBoolean,
+  isInteger,
+  isString,
+  isTimestamp,
+  matchArray,
+  matchObject,
+  type ShapeCheck,
+} from './shape-check';
 
 const PARTITION = 'metadata';
 
@@ -11,6 +22,8 @@ export interface MetadataValues {
   installationId: string;
   /** The device part of the numbers of the bills made on this phone. */
   deviceShort: string;
+  /** The server's epoch that the stored rows belong to. A database restore changes it. */
+  epoch: string;
   cursor: string;
   /** The latest `serverTime` that the server reported. */
   serverTime: string;
@@ -23,6 +36,34 @@ export interface MetadataValues {
   lastBill: { id: string; isShown: boolean };
   /** The admin closed the setup checklist on this phone. */
   isSetupDismissed: boolean;
+}
+
+const VALUE_SHAPES: Record<keyof MetadataValues, ShapeCheck> = {
+  formatVersion: (value) => isInteger(value) && Number(value) > 0,
+  installationId: isString,
+  deviceShort: isString,
+  epoch: isString,
+  cursor: isString,
+  serverTime: isTimestamp,
+  lastSyncAt: isTimestamp,
+  calendarTable: matchObject({
+    version: isInteger,
+    firstYear: isInteger,
+    firstDate: isTimestamp,
+    monthLengths: matchArray(matchArray(isInteger)),
+  }),
+  phoneSyncs: matchObject({
+    fetchedAt: isTimestamp,
+    phones: matchArray(matchObject({ deviceShort: isString, lastSyncAt: allowNull(isTimestamp) })),
+  }),
+  logo: matchObject({ version: isString, pngBase64: isString }),
+  lastBill: matchObject({ id: isString, isShown: isBoolean }),
+  isSetupDismissed: isBoolean,
+};
+
+/** Reads one key, so that it needs no open database. */
+export function hasInstallationId(storage: KeyValueStore): boolean {
+  return storage.getString(`${PARTITION}/installationId`) !== undefined;
 }
 
 /** Single values that belong to the office on this phone. */
@@ -38,6 +79,7 @@ export class Metadata {
     this.cachedValues[name] ??= this.store.read<{ value: MetadataValues[Name] }>(
       PARTITION,
       name,
+      matchObject({ value: VALUE_SHAPES[name] }),
     )?.value;
     return this.cachedValues[name] as MetadataValues[Name] | undefined;
   }

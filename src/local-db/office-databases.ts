@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '@/services/services';
 
 import { LocalDatabase } from './local-database';
+import { hasInstallationId } from './metadata';
 
 const OFFICE_KEY_PREFIX = 'office/';
 
@@ -18,10 +19,15 @@ export class OfficeDatabases {
     if (database === undefined) {
       const key = `${OFFICE_KEY_PREFIX}${officeId}`;
       if (this.deviceStore.getString(key) === undefined) this.deviceStore.set(key, officeId);
-      database = new LocalDatabase(this.openStore(`office-${officeId}`));
+      database = new LocalDatabase(this.openOfficeStore(officeId));
       this.databases.set(officeId, database);
     }
     return database;
+  }
+
+  /** False when the office's store was erased, and its bill counters with it. */
+  hasInstallation(officeId: string): boolean {
+    return hasInstallationId(this.openOfficeStore(officeId));
   }
 
   openAll(): LocalDatabase[] {
@@ -29,5 +35,9 @@ export class OfficeDatabases {
       .getAllKeys()
       .filter((key) => key.startsWith(OFFICE_KEY_PREFIX))
       .map((key) => this.open(key.slice(OFFICE_KEY_PREFIX.length)));
+  }
+
+  private openOfficeStore(officeId: string): KeyValueStore {
+    return this.openStore(`office-${officeId}`);
   }
 }

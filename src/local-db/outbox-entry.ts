@@ -30,6 +30,10 @@ export type OutboxEntry = OutboxRecord & {
   reason: PushReason | null;
   /** The server has the bill already, and only its print progress is unsent. */
   isPrintUpdate: boolean;
+  /** The server had accepted the record before its database was restored. */
+  isResend: boolean;
+  /** Set when the edit is a resent entity row: the revision that the row had. */
+  snapshotRevision: number | null;
 };
 
 /** Values that an outbox record can be looked up by: dates and the ids that it refers to. */

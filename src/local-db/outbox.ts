@@ -10,8 +10,7 @@ import {
   type RecordType,
   type SyncState,
 } from './outbox-entry';
-
-const PARTITION = 'outbox';
+import { OutboxStorage } from './outbox-storage';
 
 export interface OutboxCounts {
   pendingCount: number;
@@ -24,14 +23,15 @@ export class Outbox {
   private readonly index = new Map<string, Map<string, OutboxEntry>>();
   private readonly counts = { pending: 0, conflict: 0 };
   private readonly saveListeners = new Set<() => void>();
+  private readonly storage: OutboxStorage;
   private lastSequence = 0;
 
   constructor(
-    private readonly store: JsonStore,
+    store: JsonStore,
     private readonly changes: ChangeFeed,
   ) {
-    const entries = store.readAll<OutboxEntry>(PARTITION);
-    for (const entry of entries.sort(compareBySequence)) this.addToMemory(entry);
+    this.storage = new OutboxStorage(store);
+    for (const entry of this.storage.loadEntries()) this.addToMemory(entry);
   }
 
   get(id: string): OutboxEntry | undefined {
@@ -65,16 +65,20 @@ export class Outbox {
 
   /** Queues `record`, or replaces the data of the entry that has its id. */
   save(record: OutboxRecord, { isPrintUpdate = false } = {}): void {
-    const { id } = record.data;
-    const state = this.entries.get(id) ?? {
-      id,
-      sequence: this.lastSequence + 1,
-      syncState: 'pending',
-      reason: null,
+    const entry = this.entries.get(record.data.id) ?? {
+      ...this.createEntry(record),
       isPrintUpdate,
     };
-    this.write({ ...state, ...record });
+    this.write({ ...entry, ...record });
     this.notifySaveListeners();
+  }
+
+  /** Queues a record that the server had accepted, unless it is queued already. */
+  saveResend(record: OutboxRecord, snapshotRevision: number | null = null): void {
+    const queuedEntry = this.entries.get(record.data.id);
+    if (queuedEntry !== undefined && !queuedEntry.isPrintUpdate) return;
+    const entry = queuedEntry ?? this.createEntry(record);
+    this.write({ ...entry, isPrintUpdate: false, isResend: true, snapshotRevision });
   }
 
   setSyncState(id: string, syncState: OutboxEntry['syncState'], reason: PushReason | null): void {
@@ -93,7 +97,7 @@ export class Outbox {
   remove(id: string): void {
     const entry = this.entries.get(id);
     if (entry === undefined) return;
-    this.store.remove(PARTITION, id);
+    this.storage.remove(id);
     this.entries.delete(id);
     this.adjustCount(entry, -1);
     for (const indexKey of getIndexKeys(entry)) {
@@ -110,8 +114,21 @@ export class Outbox {
     return () => this.saveListeners.delete(listener);
   }
 
+  private createEntry(record: OutboxRecord): OutboxEntry {
+    return {
+      ...record,
+      id: record.data.id,
+      sequence: this.lastSequence + 1,
+      syncState: 'pending',
+      reason: null,
+      isPrintUpdate: false,
+      isResend: false,
+      snapshotRevision: null,
+    };
+  }
+
   private write(entry: OutboxEntry): void {
-    this.store.write(PARTITION, entry.id, entry);
+    this.storage.write(entry);
     this.addToMemory(entry);
     this.changes.publish(...getTopics(entry));
   }
@@ -137,11 +154,9 @@ export class Outbox {
   }
 }
 
-function compareBySequence(first: OutboxEntry, second: OutboxEntry): number {
-  return first.sequence - second.sequence;
-}
-
 function getIndexKeys(entry: OutboxEntry): string[] {
+  // A snapshot is not a pending change, so it is never laid over the server's row.
+  if (entry.snapshotRevision !== null) return [];
   return ['', ...getLookupValues(entry)]
     .filter((value) => value !== null)
     .map((value) => `${entry.type}:${value}`);

@@ -3,13 +3,14 @@ import { createPassFromBill, type Pass } from '@/domain/passes';
 
 import { DatedTable } from './dated-table';
 import type { RepositoryContext } from './repository-context';
+import { isPass } from './row-shapes';
 
 /** Passes, partitioned by the validity date in their id, so a lookup is a single read. */
 export class PassRepository {
   readonly table: DatedTable<Pass>;
 
   constructor(private readonly context: RepositoryContext) {
-    this.table = new DatedTable(context.store, 'pass');
+    this.table = new DatedTable(context.store, 'pass', isPass);
   }
 
   get(codeId: string): Pass | undefined {

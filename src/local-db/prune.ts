@@ -5,9 +5,9 @@ import { getCodeValidityDate } from '@/domain/code-id';
 import type { DatedTable } from './dated-table';
 import type { LocalDatabase } from './local-database';
 import type { Row } from './record-table';
+import { runInSlices } from './run-in-slices';
 
 export const RETENTION_DAYS = 7;
-const ROWS_PER_TASK = 500;
 
 /**
  * Removes accepted records whose creation and validity dates are both more than `RETENTION_DAYS`
@@ -23,38 +23,31 @@ export async function pruneDatabase(database: LocalDatabase, serverTime: Date): 
   const isReferencedByOutbox = (billId: string): boolean =>
     outbox.get(billId) !== undefined || outbox.listRecords('void', billId).length > 0;
 
+  async function pruneTable<TableRow extends Row>(
+    table: DatedTable<TableRow>,
+    isRemovable: (row: TableRow) => boolean,
+  ): Promise<void> {
+    for (const date of table.listDates().filter((partitionDate) => partitionDate < cutoffDate)) {
+      const partition = table.getPartition(date);
+      await runInSlices(partition.listIds(), changes, (id) => {
+        const row = partition.get(id);
+        if (row !== undefined && isRemovable(row)) partition.remove(id);
+      });
+    }
+  }
+
   closings.prune(cutoffDate);
   await pruneTable(
     bills.table,
-    cutoffDate,
     (bill) => isCodeOld(getBillCodeId(bill)) && !isReferencedByOutbox(bill.id),
   );
-  await pruneTable(passes.table, cutoffDate, () => true);
-  await pruneTable(scans.table, cutoffDate, (scan) => isCodeOld(scan.codeId));
-  await pruneTable(scans.firstEntries, cutoffDate, () => true);
+  await pruneTable(passes.table, () => true);
+  await pruneTable(scans.table, (scan) => isCodeOld(scan.codeId));
+  await pruneTable(scans.firstEntries, () => true);
   for (const { id, createdAt, codeId, billId } of voids.list()) {
     if (isOld(createdAt) && isCodeOld(codeId) && bills.get(billId) === undefined) {
       voids.removeAccepted(id);
     }
   }
   changes.publish('bills', 'passes', 'scans', 'voids', 'closings');
-}
-
-async function pruneTable<TableRow extends Row>(
-  table: DatedTable<TableRow>,
-  cutoffDate: string,
-  isRemovable: (row: TableRow) => boolean,
-): Promise<void> {
-  for (const date of table.listDates().filter((partitionDate) => partitionDate < cutoffDate)) {
-    const partition = table.getPartition(date);
-    for (const [index, id] of partition.listIds().entries()) {
-      const row = partition.get(id);
-      if (row === undefined || isRemovable(row)) partition.remove(id);
-      if ((index + 1) % ROWS_PER_TASK === 0) await yieldToEventLoop();
-    }
-  }
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -1,4 +1,5 @@
 import type { JsonStore } from './json-store';
+import type { ShapeCheck } from './shape-check';
 
 export interface Row {
   id: string;
@@ -11,16 +12,19 @@ export class RecordTable<TableRow extends Row> {
   constructor(
     private readonly store: JsonStore,
     private readonly partition: string,
+    private readonly hasShape: ShapeCheck,
   ) {}
 
   get(id: string): TableRow | undefined {
-    return this.cachedRows ? this.cachedRows.get(id) : this.store.read(this.partition, id);
+    return this.cachedRows
+      ? this.cachedRows.get(id)
+      : this.store.readRow(this.partition, id, this.hasShape);
   }
 
   list(): TableRow[] {
     if (this.cachedRows === null) {
       this.cachedRows = new Map();
-      for (const row of this.store.readAll<TableRow>(this.partition)) {
+      for (const row of this.store.readRows<TableRow>(this.partition, this.hasShape)) {
         this.cachedRows.set(row.id, row);
       }
     }
@@ -29,7 +33,7 @@ export class RecordTable<TableRow extends Row> {
 
   /** Returns the rows whose JSON text contains `substring`, without filling the cache. */
   listContaining(substring: string): TableRow[] {
-    return this.store.readAll(this.partition, substring);
+    return this.store.readRows(this.partition, this.hasShape, substring);
   }
 
   listIds(): string[] {

@@ -6,6 +6,7 @@ import { DatedTable } from './dated-table';
 import { HeadCount } from './head-count';
 import type { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
+import { isFirstEntry, isScan } from './row-shapes';
 
 /** The earliest accepted entry on the code whose id is `id`. */
 interface FirstEntry {
@@ -22,8 +23,8 @@ export class ScanRepository {
   private headCount: HeadCount | null = null;
 
   constructor(private readonly context: RepositoryContext) {
-    this.table = new DatedTable(context.store, 'scan');
-    this.firstEntries = new DatedTable(context.store, 'first-entry');
+    this.table = new DatedTable(context.store, 'scan', isScan);
+    this.firstEntries = new DatedTable(context.store, 'first-entry', isFirstEntry);
   }
 
   save(scan: Scan): void {

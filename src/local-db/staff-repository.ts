@@ -2,12 +2,13 @@ import type { StaffMember } from '@/domain/staff';
 
 import { RecordTable } from './record-table';
 import type { RepositoryContext } from './repository-context';
+import { isStaffRow } from './row-shapes';
 
 export class StaffRepository {
   readonly table: RecordTable<StaffMember & { id: string }>;
 
   constructor(private readonly context: RepositoryContext) {
-    this.table = new RecordTable(context.store, 'staff');
+    this.table = new RecordTable(context.store, 'staff', isStaffRow);
   }
 
   get(uid: string): StaffMember | undefined {

@@ -3,6 +3,7 @@ import type { Accepted } from '@/services/api/wire-format';
 
 import { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
+import { isVoid } from './row-shapes';
 
 export class VoidRepository {
   private readonly table: RecordTable<Accepted<BillVoid>>;
@@ -10,7 +11,7 @@ export class VoidRepository {
   private index: Map<string, Accepted<BillVoid>> | null = null;
 
   constructor(private readonly context: RepositoryContext) {
-    this.table = new RecordTable(context.store, 'void');
+    this.table = new RecordTable(context.store, 'void', isVoid);
   }
 
   save(billVoid: BillVoid): void {

@@ -6,11 +6,14 @@ import { createSettingsStore, DEVICE_STORE_ID } from '@/store/settings.store';
 
 export function createAppContainer(services: Services): AppContainer {
   const deviceStore = services.openStore(DEVICE_STORE_ID);
+  const databases = new OfficeDatabases(deviceStore, (storeId) => services.openStore(storeId));
   return {
     services,
     deviceStore,
-    databases: new OfficeDatabases(deviceStore, (storeId) => services.openStore(storeId)),
+    databases,
     settingsStore: createSettingsStore(deviceStore, services.system.getLanguage()),
-    sessionStore: createSessionStore(services.secrets),
+    sessionStore: createSessionStore(services.secrets, (officeId) =>
+      databases.hasInstallation(officeId),
+    ),
   };
 }

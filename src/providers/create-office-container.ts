@@ -1,3 +1,4 @@
+import { attemptWrite } from '@/local-db/json-store';
 import { PrintQueue } from '@/printing';
 import { createPrinterSelector } from '@/printing/printers/printer-selector';
 import { createApiClient } from '@/services/api/api-client';
@@ -13,6 +14,11 @@ export function createOfficeContainer(
   initialSession: Session,
 ): Omit<OfficeContainer, 'session'> {
   const database = databases.open(initialSession.officeId);
+  // Repairs unreadable values. Without them, the next sign-in would register a new installation.
+  attemptWrite(() => {
+    database.metadata.set('installationId', initialSession.installationId);
+    database.metadata.set('deviceShort', initialSession.deviceShort);
+  });
 
   /** Returns null once this sign-in has ended, so that its late replies change nothing. */
   function getActiveSession(): Session | null {
@@ -39,15 +45,20 @@ export function createOfficeContainer(
     network: services.network,
     clock: services.clock,
     database,
+    officeId: initialSession.officeId,
     installationId: initialSession.installationId,
     getToken,
     getRole: () => (getActiveSession() ?? initialSession).staff.role,
-    async onSessionUpdate({ role, renewedToken }) {
+    async onSessionUpdate(update) {
       const session = getActiveSession();
-      if (session === null || (role === session.staff.role && renewedToken === null)) return;
+      if (session === null) return;
+      const { role = session.staff.role, deviceShort = session.deviceShort, renewedToken } = update;
+      if (!renewedToken && role === session.staff.role && deviceShort === session.deviceShort)
+        return;
       await sessionStore.getState().saveSession({
         ...session,
         token: renewedToken ?? session.token,
+        deviceShort,
         staff: { ...session.staff, role },
       });
     },

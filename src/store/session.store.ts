@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Role } from '@/domain/staff';
+import { type Role, ROLES } from '@/domain/staff';
 import { parseObject } from '@/local-db/json-store';
+import { isString, matchObject, matchOneOf } from '@/local-db/shape-check';
 import type { Membership } from '@/services/api/accounts-api';
 import type { SecretStore } from '@/services/services';
 
@@ -25,6 +26,22 @@ export interface Session {
   deviceShort: string;
   staff: SignedInStaff;
 }
+
+const isSession = matchObject({
+  id: isString,
+  token: isString,
+  officeId: isString,
+  officeCode: isString,
+  officeSecret: isString,
+  installationId: isString,
+  deviceShort: isString,
+  staff: matchObject({
+    uid: isString,
+    name: isString,
+    email: isString,
+    role: matchOneOf(...ROLES),
+  }),
+});
 
 /** A verified Google account that has not entered an office yet. */
 export interface Account {
@@ -50,7 +67,10 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore(secrets: SecretStore): SessionStore {
+export function createSessionStore(
+  secrets: SecretStore,
+  hasInstallation: (officeId: string) => boolean,
+): SessionStore {
   return createStore<SessionState>((set) => ({
     isRestored: false,
     session: null,
@@ -60,7 +80,10 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
     async restoreSession() {
       // A keystore that lost its key rejects the read; signing in again replaces the value.
       const text = await secrets.getSecret(SESSION_KEY).catch(() => null);
-      set({ isRestored: true, session: parseObject<Session>(text ?? undefined) ?? null });
+      const session = parseObject<Session>(text ?? undefined, isSession);
+      // A session that outlived its bill counters would repeat their numbers.
+      const isUsable = session !== undefined && hasInstallation(session.officeId);
+      set({ isRestored: true, session: isUsable ? session : null });
     },
     async saveSession(session) {
       set({ session, account: null, signOutReason: null });

@@ -2,6 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceSettings, Language } from '@/domain/device-settings';
 import { parseObject, writeObject } from '@/local-db/json-store';
+import {
+  allowNull,
+  isBoolean,
+  isString,
+  matchOneOf,
+  type ShapeCheck,
+} from '@/local-db/shape-check';
 import type { KeyValueStore } from '@/services/services';
 
 export const DEVICE_STORE_ID = 'device';
@@ -25,6 +32,29 @@ const DEFAULT_SETTINGS: Omit<DeviceSettings, 'language'> = {
   cutsPaper: false,
 };
 
+const SETTING_SHAPES: Record<keyof DeviceSettings, ShapeCheck> = {
+  language: matchOneOf('ne', 'en'),
+  nepaliNumberingSystem: matchOneOf('latin', 'devanagari'),
+  calendar: matchOneOf('bikram_sambat', 'gregorian'),
+  theme: matchOneOf('light', 'dark', 'system'),
+  printerType: matchOneOf('bluetooth', 'sunmi', 'none'),
+  printerAddress: allowNull(isString),
+  printerName: allowNull(isString),
+  paperMm: matchOneOf(58, 80),
+  imageMode: matchOneOf('raster', 'column'),
+  cutsPaper: isBoolean,
+};
+
+/** Omits each unreadable setting, so that it takes its default. */
+function readSettings(storage: KeyValueStore): Partial<DeviceSettings> {
+  const values = parseObject<Record<string, unknown>>(storage.getString(SETTINGS_KEY)) ?? {};
+  return Object.fromEntries(
+    Object.entries(SETTING_SHAPES)
+      .filter(([name, hasShape]) => hasShape(values[name]))
+      .map(([name]) => [name, values[name]]),
+  );
+}
+
 export function createSettingsStore(
   storage: KeyValueStore,
   systemLanguage: Language,
@@ -32,7 +62,7 @@ export function createSettingsStore(
   return createStore<SettingsState>((set, get) => ({
     ...DEFAULT_SETTINGS,
     language: systemLanguage,
-    ...parseObject<DeviceSettings>(storage.getString(SETTINGS_KEY)),
+    ...readSettings(storage),
     updateSettings(changes) {
       set(changes);
       writeObject(storage, SETTINGS_KEY, get());

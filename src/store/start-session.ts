@@ -22,12 +22,18 @@ export async function startSession(app: AppContainer, grant: SessionGrant): Prom
   const installationId =
     database.metadata.get('installationId') ?? createUuid(services.getRandomBytes);
   database.metadata.set('installationId', installationId);
-  database.storeServerRows({ offices: [office] });
+  // After a restore, the stored row and epoch are what the next sync must compare and resend.
+  if (database.offices.table.get(office.id) === undefined) {
+    database.storeServerRows({ offices: [office] });
+  }
   await database.flush();
-  const deviceShort = await registerInstallation(
-    createSignInClient(services, token),
+  const { deviceShort, epoch } = await registerInstallation(createSignInClient(services, token), {
     installationId,
-  );
+    previousDeviceShort: database.metadata.get('deviceShort') ?? null,
+  });
+  database.metadata.set('deviceShort', deviceShort);
+  database.metadata.set('epoch', database.metadata.get('epoch') ?? epoch);
+  await database.flush();
   await sessionStore.getState().saveSession({
     id: createUuid(services.getRandomBytes),
     token,

@@ -4,6 +4,7 @@ import { type PushRecord, pushRecords, type PushResult } from '@/services/api/sy
 import { decodeRows, encodeEdit, encodeSale, type ServerRows } from '@/services/api/wire-format';
 
 import type { AdaptiveBatchSize } from './adaptive-batch-size';
+import { assertEpoch } from './recovery';
 import type { SyncContext } from './sync-context';
 import { canUpload } from './upload-permission';
 
@@ -15,7 +16,9 @@ export async function pushOutbox(
   const { api, database, installationId } = context;
   const pendingIds = database.outbox
     .list()
-    .filter((entry) => entry.syncState === 'pending' && canUpload(context.getRole(), entry))
+    .filter((entry) => entry.syncState === 'pending')
+    // The server confirms a resent record that it still has, whatever the uploader's role.
+    .filter((entry) => entry.isResend || canUpload(context.getRole(), entry))
     .map((entry) => entry.id);
 
   while (pendingIds.length > 0) {
@@ -24,11 +27,12 @@ export async function pushOutbox(
       .flatMap((id) => database.outbox.get(id) ?? []);
     // A record that the server holds but a power loss erased here would free its bill number.
     await database.flush();
-    const { results, rows } = await batchSize.measureRequest(
+    const { results, rows, epoch } = await batchSize.measureRequest(
       batch.length,
       () => pushRecords(api, { installationId, records: batch.map(encodeRecord) }),
       () => batch.length === batchSize.value,
     );
+    assertEpoch(database, epoch);
     database.changes.runBatch(() => {
       // The rows are stored first: a kill before the outbox changes only causes a repeated push.
       database.storeServerRows({ ...decodeRows(rows), ...collectAcceptedRows(batch, results) });
@@ -49,8 +53,12 @@ function encodeRecord(entry: OutboxEntry): PushRecord {
       return { type: 'scan', data: entry.data };
     case 'closing':
       return { type: 'closing', data: entry.data };
-    case 'edit':
-      return { type: 'edit', data: encodeEdit(entry.data) };
+    case 'edit': {
+      const data = encodeEdit(entry.data);
+      const revision = entry.snapshotRevision;
+      if (revision === null) return { type: 'edit', data };
+      return { type: 'snapshot', revision, data: { ...data, id: data.entityId } };
+    }
   }
 }
 

@@ -1,10 +1,12 @@
 import { getBusinessDate } from '@/domain/business-date';
 import { LIMITS } from '@/domain/limits';
 import { pruneDatabase } from '@/local-db/prune';
+import type { PullResponse } from '@/services/api/sync-api';
 
 import { AdaptiveBatchSize } from './adaptive-batch-size';
 import { pullAllPages } from './pull';
 import { pushOutbox } from './push';
+import { EpochChangedError, recoverFromRestore } from './recovery';
 import { refreshCalendarTable, refreshLogo } from './resources';
 import type { SyncContext } from './sync-context';
 
@@ -32,8 +34,11 @@ export class SyncRunner {
     const { context } = this;
     const { database, clock } = context;
     const initialRole = context.getRole();
-    await pushOutbox(context, this.pushBatchSize);
-    const lastPage = await pullAllPages(context, this.pullPageSize);
+    const lastPage = await this.pushAndPull().catch(async (error: unknown) => {
+      if (!(error instanceof EpochChangedError)) throw error;
+      await recoverFromRestore(context);
+      return this.pushAndPull();
+    });
     const serverTime = new Date(lastPage.serverTime);
     const now = clock.getNow();
     database.metadata.set('serverTime', lastPage.serverTime);
@@ -44,6 +49,11 @@ export class SyncRunner {
     await refreshCalendarTable(context, lastPage.calendarVersion);
     await refreshLogo(context);
     return { clockOffsetMs: now.getTime() - serverTime.getTime() };
+  }
+
+  private async pushAndPull(): Promise<PullResponse> {
+    await pushOutbox(this.context, this.pushBatchSize);
+    return pullAllPages(this.context, this.pullPageSize);
   }
 
   private async pruneOncePerDay(serverTime: Date): Promise<void> {

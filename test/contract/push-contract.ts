@@ -30,6 +30,7 @@ export function describePushContract(getBackend: () => Backend): void {
           ],
           chhapans: [],
         },
+        epoch: expect.any(String),
         serverTime: ANY_INSTANT,
       });
     });
@@ -239,6 +240,25 @@ export function describePushContract(getBackend: () => Backend): void {
       expect((await admin.pull(cursor)).rows.sales).toMatchObject([
         { ...progress, acceptedRevision: results[0]?.acceptedRevision },
       ]);
+    });
+
+    it('confirms a record that it holds to any role, and moves no print progress', async () => {
+      const sale = admin.buildSale();
+      await admin.push(sale);
+      const guard = await admin.addStaffPhone('guard');
+      const reprint = { ...sale, data: { ...sale.data, copyCount: 1 } };
+
+      expect(await guard.pushForOutcomes(sale, reprint)).toEqual([ACCEPTED, WRONG_ROLE]);
+    });
+
+    it('ignores a snapshot when the database was never restored', async () => {
+      const edit = admin.buildCreationEdit('product', { ...admin.catalog.grass, unitPrice: 1 });
+      const { cursor } = await admin.pull();
+
+      const outcomes = await admin.pushForOutcomes({ ...edit, type: 'snapshot', revision: 6 });
+
+      expect(outcomes).toEqual([ACCEPTED]);
+      expect((await admin.pull(cursor)).rows.products).toEqual([]);
     });
 
     it('refuses a batch above the size limit', async () => {

@@ -85,7 +85,7 @@ export const ACCOUNT_ROUTES: Routes = {
     };
     installation.signedInUids.add(staff.uid);
     office.installations.set(installationId, { ...installation, lastStaff: staff });
-    return { deviceShort: installation.deviceShort };
+    return { deviceShort: installation.deviceShort, epoch: office.epoch };
   },
 
   'GET /installations': ({ token }, { accounts }) => {

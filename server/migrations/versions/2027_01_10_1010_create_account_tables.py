@@ -19,6 +19,8 @@ def upgrade() -> None:
         sa.Column("logo_version", sa.String(), nullable=True),
         sa.Column("secret", sa.String(), nullable=False),
         sa.Column("sync_epoch", sa.String(), nullable=False),
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reserved_device_number", sa.Integer(), nullable=False),
         sa.Column("revision_counter", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

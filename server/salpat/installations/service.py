@@ -7,19 +7,24 @@ from sqlmodel import Session, col, select
 
 from salpat.installations.models import Installation, InstallationSignIn
 from salpat.installations.schemas import InstallationSummary
+from salpat.offices.models import Office
 from salpat.offices.revisions import lock_office
 from salpat.staff.models import Staff
 
 
 def register_installation(
-    session: Session, staff: Staff, installation_id: UUID, now: datetime
+    session: Session,
+    staff: Staff,
+    installation_id: UUID,
+    now: datetime,
+    previous_device_short: str | None = None,
 ) -> Installation:
     """Record that `staff` signed in on the installation, numbering it on its first sign-in."""
-    lock_office(session, staff.office_id)
+    office = lock_office(session, staff.office_id)
     installation = session.get(Installation, (staff.office_id, installation_id)) or Installation(
         office_id=staff.office_id,
         id=installation_id,
-        device_number=get_next_device_number(session, staff.office_id),
+        device_number=select_device_number(session, office, previous_device_short),
         last_staff_uid=staff.uid,
         created_at=now,
     )
@@ -40,11 +45,23 @@ def register_installation(
     return installation
 
 
-def get_next_device_number(session: Session, office_id: UUID) -> int:
+def select_device_number(session: Session, office: Office, previous_short: str | None) -> int:
+    """An installation that a restore erased keeps its number, if that is reserved and free."""
+    number = int(previous_short.removeprefix("D")) if previous_short else 0
+    if 0 < number <= office.reserved_device_number:
+        query = select(Installation.id).where(
+            Installation.office_id == office.id, Installation.device_number == number
+        )
+        if session.exec(query).first() is None:
+            return number
+    return get_next_device_number(session, office)
+
+
+def get_next_device_number(session: Session, office: Office) -> int:
     last_number = session.exec(
-        select(func.max(Installation.device_number)).where(Installation.office_id == office_id)
+        select(func.max(Installation.device_number)).where(Installation.office_id == office.id)
     ).one()
-    return (last_number or 0) + 1
+    return max(last_number or 0, office.reserved_device_number) + 1
 
 
 def list_installations(session: Session, office_id: UUID) -> list[InstallationSummary]:

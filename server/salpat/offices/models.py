@@ -28,6 +28,9 @@ class Office(SQLModel, table=True):
     secret: str = Field(default_factory=generate_office_secret, repr=False)
     # Changes only after a database restore, which invalidates every pull cursor.
     sync_epoch: str = Field(default_factory=generate_sync_epoch)
+    restored_at: datetime | None = None
+    # Installations that a restore erased may hold device numbers up to this one.
+    reserved_device_number: int = 0
     # The highest revision allocated to any row of this office.
     revision_counter: int = Field(default=1, sa_type=BigInteger)
     # The revision of this row's own profile fields.

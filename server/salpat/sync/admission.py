@@ -1,6 +1,7 @@
 """Decides, without I/O, whether each record of a push is stored, rejected or deferred."""
 
 from dataclasses import dataclass, field
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from salpat.bills.schemas import Bill, BillVoid, PrintProgress
@@ -15,6 +16,28 @@ from salpat.sync.schemas import PushReason
 
 CLERK_RECORD_TYPES = {RecordType.SALE, RecordType.TICKET, RecordType.SCAN, RecordType.CLOSING}
 NON_CONTENT_KEYS = {"printState", "copyCount", "acceptedRevision"}
+RECOVERY_PERIOD = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class Recovery:
+    """The state of an office whose database was restored from a backup."""
+
+    restored_at: datetime
+    now: datetime
+    staff_uids: set[UUID]
+
+    def waives_sign_in(self, role: Role, record: Record) -> bool:
+        """A restore erases sign-ins and staff, and only another phone may still hold a record."""
+        if role == Role.ADMIN:
+            return True
+        if self.now > self.restored_at + RECOVERY_PERIOD:
+            return False
+        if record.get_author_uid() not in self.staff_uids:
+            return True
+        if isinstance(record, Scan):
+            return record.at <= self.restored_at
+        return isinstance(record, Bill) and record.created_at <= self.restored_at
 
 
 @dataclass
@@ -28,6 +51,7 @@ class Admission:
     foreign_ids: set[UUID]
     # The stored and newly admitted documents with the batch's ids.
     documents: dict[UUID, Document]
+    recovery: Recovery | None
     new_records: dict[UUID, Record] = field(default_factory=dict)
     reprinted_ids: set[UUID] = field(default_factory=set)
 
@@ -36,7 +60,7 @@ class Admission:
         if record.office_id != self.uploader.office_id:
             return PushReason.OTHER_OFFICE
         if not may_upload(self.uploader.role, record):
-            return PushReason.UPLOADER_ROLE
+            return None if self.is_stored_unchanged(record) else PushReason.UPLOADER_ROLE
         if record.id in self.documents:
             return self.admit_repeat(record)
         if reason := self.check_new_record(record):
@@ -46,6 +70,18 @@ class Admission:
         if isinstance(record, EditBase):
             self.known_entity_keys.add(record.entity_key)
         return None
+
+    def is_stored_unchanged(self, record: Record) -> bool:
+        """Return whether accepting `record` would write nothing, which any role may cause."""
+        document = self.documents.get(record.id)
+        if document is None:
+            return False
+        if select_content(document) != select_content(record.model_dump(mode="json")):
+            return False
+        if not isinstance(record, PrintProgress):
+            return True
+        stored_progress = PrintProgress.model_validate(document)
+        return merge_print_progress(stored_progress, record) == stored_progress
 
     def admit_repeat(self, record: Record) -> PushReason | None:
         document = self.documents[record.id]
@@ -68,11 +104,23 @@ class Admission:
             return PushReason.OTHER_OFFICE
         if isinstance(record, BillVoid) and record.bill_id in self.foreign_ids:
             return PushReason.OTHER_OFFICE
-        if record.get_author_uid() not in self.signed_in_uids:
+        if not self.is_author_accepted(record):
             return PushReason.AUTHOR_NOT_SIGNED_IN
-        if missing_keys and not (isinstance(record, EditBase) and record.has_all_fields):
+        if missing_keys and self.requires_entities(record):
             return PushReason.DEPENDENCY_MISSING
         return None
+
+    def is_author_accepted(self, record: Record) -> bool:
+        if record.get_author_uid() in self.signed_in_uids:
+            return True
+        role = self.uploader.role
+        return self.recovery is not None and self.recovery.waives_sign_in(role, record)
+
+    def requires_entities(self, record: Record) -> bool:
+        if isinstance(record, EditBase):
+            return not record.has_all_fields
+        # An entity that a restore erased may never return, and a bill carries its own facts.
+        return self.recovery is None
 
 
 def may_upload(role: Role, record: Record) -> bool:

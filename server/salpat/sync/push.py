@@ -12,26 +12,32 @@ from salpat.bills.models import BillEntry
 from salpat.bills.queries import get_sale_chhapan_ids
 from salpat.bills.schemas import BillVoid, Sale
 from salpat.chhapans.service import update_sold_volumes
+from salpat.edits.schemas import ChhapanEdit
 from salpat.edits.service import (
     EntitiesByKey,
     find_foreign_entity_ids,
     load_entities,
 )
 from salpat.installations.service import get_signed_in_staff_uids
+from salpat.offices.models import Office
 from salpat.offices.revisions import lock_office
 from salpat.records.bulk import find_foreign_ids, load_by_ids
+from salpat.records.log import Upload
 from salpat.records.models import EntityType, StoredRecord
 from salpat.records.schemas import EntityKey, Record
 from salpat.staff.models import Role, Staff
-from salpat.sync.admission import Admission
+from salpat.staff.service import list_staff
+from salpat.sync.admission import Admission, Recovery
 from salpat.sync.schemas import (
     EntityRows,
+    PushedSnapshot,
     PushReason,
     PushRecord,
     PushResponse,
     PushResult,
     PushStatus,
 )
+from salpat.sync.snapshots import SnapshotMerger
 from salpat.sync.storage import store_new_records, store_reprints
 
 PUSH_RECORD_ADAPTER: TypeAdapter[PushRecord] = TypeAdapter(PushRecord)
@@ -50,8 +56,8 @@ def push_batch(
     raw_records: Sequence[object],
     now: datetime,
 ) -> PushResponse:
-    parsed_records = [parse_record(raw_record) for raw_record in raw_records]
-    records = [record for record in parsed_records if record is not None]
+    pushed_records = [parse_record(raw_record) for raw_record in raw_records]
+    records = [pushed.data for pushed in pushed_records if pushed is not None]
 
     office = lock_office(session, uploader.office_id)
     stored_records = load_by_ids(session, StoredRecord, office.id, {row.id for row in records})
@@ -64,34 +70,54 @@ def push_batch(
         foreign_ids=find_foreign_entity_ids(session, office.id, entity_keys - entities.keys())
         | find_foreign_bill_ids(session, office.id, records),
         documents={record.id: record.document for record in stored_records},
+        recovery=load_recovery(session, office, now),
     )
-    reasons = [
-        PushReason.MALFORMED if record is None else admission.admit_record(record)
-        for record in parsed_records
-    ]
+    upload = Upload(uploader_uid=uploader.uid, installation_id=installation_id, received_at=now)
+    # Snapshots are stored first: they are older than any edit that arrives with them.
+    merger = SnapshotMerger(session, office, admission, entities, upload)
+    reasons = [admit_pushed_record(admission, merger, pushed) for pushed in pushed_records]
 
-    store_new_records(session, admission, entities, installation_id, now)
+    store_new_records(session, admission, entities, upload)
     store_reprints(session, admission, stored_records)
-    chhapan_ids = collect_chhapan_ids(session, admission)
+    new_records = [*merger.stored_edits, *admission.new_records.values()]
+    chhapan_ids = collect_chhapan_ids(session, office, new_records)
     update_sold_volumes(session, office.id, chhapan_ids)
-    check_new_records(session, office.id, admission.new_records.values(), chhapan_ids)
+    check_new_records(session, office.id, new_records, chhapan_ids)
     session.commit()
 
     return PushResponse(
         results=[
-            create_result(admission, record, reason)
-            for record, reason in zip(parsed_records, reasons, strict=True)
+            create_result(admission, pushed, reason)
+            for pushed, reason in zip(pushed_records, reasons, strict=True)
         ],
         rows=create_entity_rows({} if uploader.role == Role.GUARD else entities),
+        epoch=office.sync_epoch,
         server_time=now,
     )
 
 
-def parse_record(raw_record: object) -> Record | None:
+def parse_record(raw_record: object) -> PushRecord | None:
     try:
-        return PUSH_RECORD_ADAPTER.validate_python(raw_record).data
+        return PUSH_RECORD_ADAPTER.validate_python(raw_record)
     except ValidationError:
         return None
+
+
+def load_recovery(session: Session, office: Office, now: datetime) -> Recovery | None:
+    if office.restored_at is None:
+        return None
+    staff_uids = {staff.uid for staff in list_staff(session, office.id)}
+    return Recovery(office.restored_at, now, staff_uids)
+
+
+def admit_pushed_record(
+    admission: Admission, merger: SnapshotMerger, pushed: PushRecord | None
+) -> PushReason | None:
+    if pushed is None:
+        return PushReason.MALFORMED
+    if isinstance(pushed, PushedSnapshot):
+        return merger.merge_snapshot(pushed.data, pushed.revision)
+    return admission.admit_record(pushed.data)
 
 
 def collect_voided_bill_ids(records: Collection[Record]) -> set[UUID]:
@@ -107,12 +133,14 @@ def collect_entity_keys(
     return keys | {EntityKey(EntityType.CHHAPAN, chhapan_id) for chhapan_id in chhapan_ids}
 
 
-def collect_chhapan_ids(session: Session, admission: Admission) -> set[UUID]:
+def collect_chhapan_ids(session: Session, office: Office, records: Collection[Record]) -> set[UUID]:
     """Return the chhapans whose sold volume the batch's new sales and voids change."""
-    records = admission.new_records.values()
     lines = [line for record in records if isinstance(record, Sale) for line in record.lines]
     voided_bill_ids = collect_voided_bill_ids(records)
-    chhapan_ids = get_sale_chhapan_ids(session, admission.uploader.office_id, voided_bill_ids)
+    chhapan_ids = get_sale_chhapan_ids(session, office.id, voided_bill_ids)
+    if office.restored_at is not None:
+        # After a restore, a chhapan can arrive after its sales.
+        chhapan_ids |= {record.entity_id for record in records if isinstance(record, ChhapanEdit)}
     return chhapan_ids | {line.chhapan_id for line in lines if line.chhapan_id}
 
 
@@ -123,10 +151,11 @@ def find_foreign_bill_ids(
 
 
 def create_result(
-    admission: Admission, record: Record | None, reason: PushReason | None
+    admission: Admission, pushed: PushRecord | None, reason: PushReason | None
 ) -> PushResult:
-    if record is not None and reason is None:
-        revision = admission.documents[record.id]["acceptedRevision"]
+    if pushed is not None and reason is None:
+        is_snapshot = isinstance(pushed, PushedSnapshot)
+        revision = None if is_snapshot else admission.documents[pushed.data.id]["acceptedRevision"]
         return PushResult(status=PushStatus.ACCEPTED, reason=None, accepted_revision=revision)
     status = PushStatus.DEFERRED if reason in DEFERRAL_REASONS else PushStatus.REJECTED
     return PushResult(status=status, reason=reason, accepted_revision=None)

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field, SkipValidation, StrictInt
 
 from salpat.bills.passes import Pass
 from salpat.bills.schemas import BillVoid, Sale, SaleRow, Ticket, TicketRow, VoidRow
@@ -52,8 +52,22 @@ class PushedEdit(ApiModel):
     data: Edit
 
 
+class PushedSnapshot(ApiModel):
+    """Every field of an entity row that a phone held at `revision`, resent after a restore."""
+
+    type: Literal["snapshot"]
+    revision: Annotated[StrictInt, Field(ge=1)]
+    data: Edit
+
+
 PushRecord = Annotated[
-    PushedSale | PushedTicket | PushedScan | PushedVoid | PushedClosing | PushedEdit,
+    PushedSale
+    | PushedTicket
+    | PushedScan
+    | PushedVoid
+    | PushedClosing
+    | PushedEdit
+    | PushedSnapshot,
     Field(discriminator="type"),
 ]
 
@@ -97,6 +111,7 @@ class EntityRows(ApiModel):
 class PushResponse(ApiModel):
     results: list[PushResult]
     rows: EntityRows
+    epoch: str
     server_time: Instant
 
 

@@ -1,8 +1,6 @@
 """Writes what a push admitted, with one statement per table."""
 
 from collections.abc import Collection
-from datetime import datetime
-from uuid import UUID
 
 from sqlmodel import Session
 
@@ -24,16 +22,12 @@ def store_new_records(
     session: Session,
     admission: Admission,
     entities: EntitiesByKey,
-    installation_id: UUID,
-    now: datetime,
+    upload: Upload,
 ) -> None:
     """Give each new record a revision. An edit shares its revision with the row it changes."""
     records = list(admission.new_records.values())
     revisions = allocate_revisions(session, admission.uploader.office_id, len(records))
     records_by_revision = dict(zip(revisions, records, strict=True))
-    upload = Upload(
-        uploader_uid=admission.uploader.uid, installation_id=installation_id, received_at=now
-    )
     log_rows = []
     for revision, record in records_by_revision.items():
         document = admission.documents[record.id]

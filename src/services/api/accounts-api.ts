@@ -27,15 +27,9 @@ export async function fetchMemberships(api: ApiClient): Promise<Membership[]> {
   return memberships;
 }
 
-/** Returns the installation's `deviceShort`. */
-export async function registerInstallation(
+export function registerInstallation(
   api: ApiClient,
-  installationId: string,
-): Promise<string> {
-  const { deviceShort } = await api.request<{ deviceShort: string }>({
-    method: 'POST',
-    url: '/installations',
-    data: { installationId },
-  });
-  return deviceShort;
+  data: Schemas['InstallationCreate'],
+): Promise<Schemas['InstallationRegistration']> {
+  return api.request({ method: 'POST', url: '/installations', data });
 }

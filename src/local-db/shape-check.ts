@@ -1,0 +1,35 @@
+/**
+ * Checks that a parsed value has the fields that its readers rely on. A schema library would copy
+ * each row, and launch reads tens of thousands of them.
+ */
+export type ShapeCheck = (value: unknown) => boolean;
+
+export const isString: ShapeCheck = (value) => typeof value === 'string';
+export const isBoolean: ShapeCheck = (value) => typeof value === 'boolean';
+export const isInteger: ShapeCheck = Number.isSafeInteger;
+export const isTimestamp: ShapeCheck = (value) =>
+  typeof value === 'string' && !Number.isNaN(Date.parse(value));
+
+export function allowNull(check: ShapeCheck): ShapeCheck {
+  return (value) => value === null || check(value);
+}
+
+export function matchOneOf(...allowedValues: readonly unknown[]): ShapeCheck {
+  return (value) => allowedValues.includes(value);
+}
+
+export function matchAny(...checks: ShapeCheck[]): ShapeCheck {
+  return (value) => checks.some((check) => check(value));
+}
+
+export function matchArray(check: ShapeCheck): ShapeCheck {
+  return (value) => Array.isArray(value) && value.every(check);
+}
+
+export function matchObject(fieldChecks: Record<string, ShapeCheck>): ShapeCheck {
+  const entries = Object.entries(fieldChecks);
+  return (value) =>
+    typeof value === 'object' &&
+    value !== null &&
+    entries.every((entry) => entry[1]((value as Record<string, unknown>)[entry[0]]));
+}
