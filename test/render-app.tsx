@@ -80,3 +80,11 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await advanceTime(100);
 }
+
+/** Replaces the text of each field, by its label. */
+export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+  await advanceTime(0);
+}

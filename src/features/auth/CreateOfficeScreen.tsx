@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import {
@@ -8,15 +9,19 @@ import {
   useSchemaForm,
 } from '@/components/form';
 import { goBack } from '@/components/navigation';
-import { Banner, Button, Screen } from '@/design-system';
+import { Button, HeroCard, Screen, Text } from '@/design-system';
+import { formatBillNumber } from '@/domain/bill-number';
 import { convertToLatinDigits } from '@/domain/digits';
 import { useTranslation } from '@/i18n';
 import { createOffice, createSession, fetchMemberships } from '@/services/api/accounts-api';
 import { type ApiClient, ApiError } from '@/services/api/api-client';
 import { useApp } from '@/store/app-context';
 import { startSession } from '@/store/start-session';
+import { useToday } from '@/store/time-hooks';
 
 import { useAccountRequest } from './use-account-request';
+
+const EXAMPLE_CODE = 'BAGH';
 
 const officeSchema = z.object({
   name: createTextSchema(),
@@ -31,6 +36,7 @@ export function CreateOfficeScreen(): ReactElement {
   const app = useApp();
   const { isPending, runRequest } = useAccountRequest();
   const { control, handleSubmit, setError } = useSchemaForm(officeSchema, { name: '', code: '' });
+  const typedCode = officeSchema.shape.code.safeParse(useWatch({ control, name: 'code' }));
 
   async function enterOffice(api: ApiClient, fields: z.output<typeof officeSchema>): Promise<void> {
     try {
@@ -70,11 +76,23 @@ export function CreateOfficeScreen(): ReactElement {
         control={control}
         name="code"
         label={t('auth.create.code')}
-        placeholder="BAGH"
+        placeholder={EXAMPLE_CODE}
+ hint={t('auth.create.codeHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Banner message={t('auth.create.codeHint')} />
+      <BillNumberExample officeCode={typedCode.data ?? EXAMPLE_CODE} />
     </Screen>
+  );
+}
+
+function BillNumberExample({ officeCode }: { officeCode: string }): ReactElement {
+  const { t } = useTranslation();
+  const businessDate = useToday();
+  return (
+    <HeroCard>
+      <Text preset="caption" color="onHeaderMuted">{t('auth.create.firstBill')}</Text>
+      <Text preset="subtitle" color="onHeader">{formatBillNumber({ officeCode, deviceShort: 'D01', businessDate, sequence: 1 })}</Text>
+    </HeroCard>
   );
 }

@@ -9,7 +9,8 @@ import {
   Column,
   createStyles,
   GradientSurface,
-  IconCircle,
+  ListGroup,
+  ListRow,
   Row,
   SalLeaf,
   Screen,
@@ -64,16 +65,11 @@ export function SignInScreen(): ReactElement {
           message={t('auth.unsent.message')}
         />
       )}
-      <Column fills justify="center" style={styles.benefits}>
-        {BENEFITS.map(({ key, icon }) => (
-          <Row key={key}>
-            <IconCircle icon={icon} />
-            <Text preset="bodyLarge" style={styles.benefitText}>
-              {t(`auth.signIn.benefits.${key}`)}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+<Column justify="center" style={styles.benefits}>
+<ListGroup>
+{BENEFITS.map(({ key, icon }) => (<ListRow key={key} icon={icon} title={t(`auth.signIn.benefits.${key}`)} />))}
+</ListGroup>
+</Column>
     </Screen>
   );
 }
@@ -119,6 +115,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   tallHeader: { minHeight: '38%' },
   mark: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.onHeader },
-  benefits: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
-  benefitText: { flex: 1 },
+  benefits: { flexGrow: 1 },
 }));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { trySave } from '@/components/error-messages';
 import { goBack } from '@/components/navigation';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
-import { Button, Row, Screen } from '@/design-system';
+import { Button, Screen } from '@/design-system';
 import type { Chhapan } from '@/domain/catalog';
 import { getSpeciesName } from '@/domain/species';
 import { BillHistoryList } from '@/features/bills';
@@ -63,21 +63,18 @@ function AdminActions({ chhapan }: { chhapan: Chhapan }): ReactElement {
   }
 
   return (
-    <Row gap="sm" align="stretch">
-      <Button
-        variant="secondary"
-        icon={action === 'retire' ? 'archive-outline' : 'restore'}
-        label={t(`chhapans.${action}.action`)}
-        fills
-        onPress={() => void toggleRetirement()}
-      />
+    <>
       <Button
         icon="pencil-outline"
-        size="medium"
         label={t('common.actions.edit')}
-        fills
         onPress={() => router.navigate({ pathname: '/chhapan-form', params: { id } })}
       />
-    </Row>
+      <Button
+        variant="ghost"
+        icon={action === 'retire' ? 'archive-outline' : 'restore'}
+        label={t(`chhapans.${action}.action`)}
+        onPress={() => void toggleRetirement()}
+      />
+    </>
   );
 }

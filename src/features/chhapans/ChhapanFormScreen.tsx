@@ -109,7 +109,6 @@ function ChhapanForm({ chhapan }: { chhapan: Chhapan | undefined }): ReactElemen
       />
       <ChipGroup
         label={t('chhapans.form.commonSpecies')}
-        layout="wrap"
         options={SPECIES.map(formatName).map((name) => ({ value: name, label: name }))}
         value={getSpeciesName(species, language)}
         onChange={(name) => setValue('species', name, { shouldDirty: true, shouldValidate: true })}

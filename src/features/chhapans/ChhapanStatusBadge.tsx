@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge, type IconName, type Tone } from '@/design-system';
+import { Badge, type IconName, StatusPill, type Tone } from '@/design-system';
 import type { Chhapan } from '@/domain/catalog';
 import { useFormatter, useTranslation } from '@/i18n';
 
@@ -13,10 +13,16 @@ const APPEARANCES: Record<ChhapanStatus, { icon: IconName; tone: Tone }> = {
   oversold: { icon: 'alert-outline', tone: 'danger' },
 };
 
-export function ChhapanStatusBadge({ chhapan }: { chhapan: Chhapan }): ReactElement {
+interface ChhapanStatusBadgeProps {
+ chhapan: Chhapan;
+ isOnGradient?: boolean;
+}
+
+export function ChhapanStatusBadge({ chhapan, isOnGradient = false }: ChhapanStatusBadgeProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const status = getChhapanStatus(chhapan);
   const volume = formatQuantity(-chhapan.remainingCftThousandths, 'cft');
-  return <Badge {...APPEARANCES[status]} label={t(`chhapans.status.${status}`, { volume })} />;
+  const Pill = isOnGradient ? StatusPill : Badge;
+  return <Pill {...APPEARANCES[status]} label={t(`chhapans.status.${status}`, { volume })} />;
 }

@@ -19,11 +19,14 @@ export function ChhapanSummary({ chhapan }: { chhapan: Chhapan }): ReactElement 
           <Text preset="caption" color="onHeaderMuted">
             {t('chhapans.detail.remaining')}
           </Text>
-          <ChhapanStatusBadge chhapan={chhapan} />
+          <ChhapanStatusBadge chhapan={chhapan} isOnGradient />
         </Row>
+        <Row align="baseline" gap="sm">
         <Text preset="display" color="onHeader" shrinksToFit>
-          {formatQuantity(Math.max(0, remainingCftThousandths), 'cft')}
+          {formatQuantity(Math.max(0, remainingCftThousandths))}
         </Text>
+        <Text preset="subtitle" color="onHeaderMuted">{t('common.units.cft')}</Text>
+        </Row>
         <ProgressBar
           fraction={remainingCftThousandths / volumeCftThousandths}
           color={colors.chartCash}

@@ -1,7 +1,6 @@
 import type { Chhapan } from '@/domain/catalog';
 import { buildChhapan, buildSale, buildSaleLine, buildTimberProduct } from '@test/factories';
-import { renderApp, type RenderAppOptions, screen } from '@test/render-app';
-import { fillFields, pressControl } from '@test/screen-actions';
+import { fillFields, press, renderApp, type RenderAppOptions, screen } from '@test/render-app';
 import { createTestOffice } from '@test/test-office';
 
 const timber = buildTimberProduct();
@@ -20,11 +19,11 @@ describe('the list', () => {
   it('filters open and closed chhapans, and says by how much one is oversold', async () => {
     await openWithChhapans([open, oversold]);
 
-    await pressControl('Closed', 'radio');
+    await press('Closed', 'radio');
     expect(screen.getByText('Oversold by 6 cft')).toBeOnTheScreen();
     expect(screen.queryByText('A-1')).toBeNull();
 
-    await pressControl('Open', 'radio');
+    await press('Open', 'radio');
     expect(screen.getByText('6 cft left')).toBeOnTheScreen();
     expect(screen.queryByText('B-2')).toBeNull();
   });
@@ -42,7 +41,7 @@ describe('the list', () => {
     await openWithChhapans([open], { signInAs: 'clerk' });
     expect(screen.queryByRole('button', { name: 'Add chhapan' })).toBeNull();
 
-    await pressControl(/A-1/);
+    await press(/A-1/);
 
     expect(screen.getByText('Sold 4 cft')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|Retire/ })).toBeNull();
@@ -66,12 +65,12 @@ describe('the detail screen', () => {
       isOnline: false,
     });
 
-    await pressControl('Retire');
-    await pressControl('Yes, retire');
+    await press('Retire');
+    await press('Yes, retire');
     expect(screen.getByText('Retired')).toBeOnTheScreen();
 
-    await pressControl('Restore');
-    await pressControl('Yes, restore');
+    await press('Restore');
+    await press('Yes, restore');
     expect(database.chhapans.get(open.id)?.retiredAt).toBeNull();
   });
 });
@@ -79,11 +78,11 @@ describe('the detail screen', () => {
 describe('the form', () => {
   it('stores a listed species under one name, whatever the language', async () => {
     const { database, t } = await openWithChhapans([], { settings: { language: 'ne' } });
-    await pressControl(t('chhapans.add'));
+    await press(t('chhapans.add'));
 
     await fillFields({ [t('chhapans.form.markNo')]: 'C-3', [t('chhapans.form.volume')]: '१२.५' });
-    await pressControl('सिसौ', 'radio');
-    await pressControl(t('common.actions.save'));
+    await press('सिसौ', 'radio');
+    await press(t('common.actions.save'));
 
     expect(database.chhapans.list()).toMatchObject([
       { markNo: 'C-3', species: 'Sissoo', remainingCftThousandths: 12_500, retiredAt: null },
@@ -95,10 +94,10 @@ describe('the form', () => {
     await fillFields({ 'Mark no.': 'a1', Species: 'Mango', 'Marked volume': '5' });
     expect(screen.getByText('Mark A-1 is already recorded (Sal, 10 cft).')).toBeOnTheScreen();
 
-    await pressControl('Save');
+    await press('Save');
     expect(database.chhapans.list()).toHaveLength(1);
 
-    await pressControl('Save anyway');
+    await press('Save anyway');
     expect(database.chhapans.list()).toHaveLength(2);
   });
 
@@ -106,11 +105,11 @@ describe('the form', () => {
     const { office } = await openWithChhapans([open], { route: `/chhapan-form?id=${open.id}` });
 
     await fillFields({ 'Marked volume': '3.999' });
-    await pressControl('Save');
+    await press('Save');
     expect(screen.getByText('4 cft is already sold. Enter that much or more.')).toBeOnTheScreen();
 
     await fillFields({ 'Marked volume': '4' });
-    await pressControl('Save');
+    await press('Save');
     expect(office.listRecords('edit')).toMatchObject([{ changes: { volumeCftThousandths: 4_000 } }]);
   });
 
@@ -121,7 +120,7 @@ describe('the form', () => {
     });
 
     await fillFields({ 'Mark no.': 'B-20' });
-    await pressControl('Save');
+    await press('Save');
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({ markNo: 'B-20' });
   });
@@ -129,8 +128,8 @@ describe('the form', () => {
 
 describe('the picker', () => {
   async function openPicker(): Promise<void> {
-    await pressControl(/Furniture wood/, 'radio');
-    await pressControl(/Choose a chhapan/);
+    await press(/Furniture wood/, 'radio');
+    await press(/Choose a chhapan/);
   }
 
   it('offers only open chhapans', async () => {
@@ -148,9 +147,9 @@ describe('the picker', () => {
   it('subtracts what the sale already draws', async () => {
     const { t } = await openWithChhapans([open, buildChhapan()], { signInAs: 'clerk', route: '/' });
     await openPicker();
-    await pressControl(/A-1/, 'radio');
+    await press(/A-1/, 'radio');
     await fillFields({ 'Cubic feet': '2.5' });
-    await pressControl(t('sales.addLine'));
+    await press(t('sales.addLine'));
 
     await openPicker();
 

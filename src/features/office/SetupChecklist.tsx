@@ -5,6 +5,7 @@ import { trySave } from '@/components/error-messages';
 import {
   Column,
   createStyles,
+  Icon,
   IconButton,
   ListGroup,
   ListRow,
@@ -101,8 +102,9 @@ export function SetupChecklist(): ReactElement | null {
       {STEPS.map(({ key, icon, route }) => (
         <ListRow
           key={key}
-          icon={isDone[key] ? 'check-bold' : icon}
-          tone={isDone[key] ? 'success' : 'neutral'}
+          icon={icon}
+ tone={isDone[key] ? 'neutral' : 'primary'}
+ trailing={isDone[key] ? <Icon name="check-circle" color="primary" /> : undefined}
           title={t(`office.setup.${key}.title`)}
           subtitle={isDone[key] ? t('common.actions.done') : t(`office.setup.${key}.hint`)}
           onPress={() => router.push(route)}

@@ -1,8 +1,7 @@
 import { buildProduct } from '@test/factories';
 import { HttpError } from '@test/fake-api/http';
 import { buildLogoPng } from '@test/paper-samples';
-import { act, advanceTime, renderApp, type RenderAppOptions, screen } from '@test/render-app';
-import { fillFields, pressControl } from '@test/screen-actions';
+import { act, advanceTime, fillFields, press, renderApp, type RenderAppOptions, screen } from '@test/render-app';
 import { createTestOffice } from '@test/test-office';
 
 describe('the office profile', () => {
@@ -32,7 +31,7 @@ describe('the office profile', () => {
     const { device, office } = await openProfile({ isOnline: false });
 
     await fillFields({ Phone: ' 056-580999 ' });
-    await pressControl('Save');
+    await press('Save');
     act(() => device.network.setOnline(true));
     await advanceTime(1_000);
 
@@ -42,18 +41,18 @@ describe('the office profile', () => {
   it('caches an uploaded logo, and removes it after a confirmation', async () => {
     const { database } = await openProfile();
 
-    await pressControl('Add logo');
+    await press('Add logo');
     expect(database.metadata.get('logo')?.version).toBe('v1');
 
-    await pressControl('Remove logo');
-    await pressControl('Remove');
+    await press('Remove logo');
+    await press('Remove');
     expect(screen.getByRole('button', { name: 'Add logo' })).toBeOnTheScreen();
   });
 
   it('says that the logo needs the internet', async () => {
     const { t } = await openProfile({ isOnline: false });
 
-    await pressControl('Add logo');
+    await press('Add logo');
 
     expect(screen.getByText(t('office.logo.errors.offline'))).toBeOnTheScreen();
   });
@@ -62,7 +61,7 @@ describe('the office profile', () => {
     const { file } = await openProfile();
     file.sizeBytes = 5 * 1024 ** 2 + 1;
 
-    await pressControl('Add logo');
+    await press('Add logo');
 
     expect(screen.getByText(/This file is over 5 MB/)).toBeOnTheScreen();
     expect(file.appendTo).not.toHaveBeenCalled();
@@ -78,7 +77,7 @@ describe('the office profile', () => {
       throw new HttpError(status, code);
     });
 
-    await pressControl('Add logo');
+    await press('Add logo');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -121,7 +120,7 @@ describe('the setup checklist', () => {
 
   it('stays dismissed after a restart', async () => {
     const { device, testOffice, view } = await renderApp({ signInAs: 'admin' });
-    await pressControl('Hide the setup steps');
+    await press('Hide the setup steps');
     view.unmount();
 
     await renderApp({ signInAs: null, device, testOffice });

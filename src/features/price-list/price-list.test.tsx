@@ -1,6 +1,5 @@
 import { buildProduct, buildTicketType, buildTimberProduct } from '@test/factories';
-import { advanceTime, fireEvent, renderApp, screen } from '@test/render-app';
-import { fillFields, pressControl } from '@test/screen-actions';
+import { advanceTime, fillFields, fireEvent, press, renderApp, screen } from '@test/render-app';
 import { createTestOffice } from '@test/test-office';
 
 function openPriceList(testOffice = createTestOffice()) {
@@ -11,7 +10,7 @@ async function openProduct(product = buildProduct()) {
   const testOffice = createTestOffice();
   testOffice.office.putEntity('product', product);
   const app = await openPriceList(testOffice);
-  await pressControl(new RegExp(product.nameEn));
+  await press(new RegExp(product.nameEn));
   return { ...app, product };
 }
 
@@ -19,9 +18,9 @@ describe('a product', () => {
   it('needs only a price when it comes from a starter', async () => {
     const { office } = await openPriceList();
 
-    await pressControl('Furniture wood');
+    await press('Furniture wood');
     await fillFields({ 'Price / cft': '१,८००.५०' });
-    await pressControl('Save');
+    await press('Save');
 
     expect(screen.getByText('Rs 1,800.50')).toBeOnTheScreen();
     expect(office.listRecords('edit').map(({ changes }) => changes)).toEqual([
@@ -41,7 +40,7 @@ describe('a product', () => {
 
   it('is saved once on a double tap', async () => {
     const { database } = await openPriceList();
-    await pressControl('Grass');
+    await press('Grass');
     await fillFields({ 'Price / bhari': '50' });
 
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -54,7 +53,7 @@ describe('a product', () => {
 
   it("is refused beyond the server's limits", async () => {
     const { database } = await openPriceList();
-    await pressControl('Add product');
+    await press('Add product');
 
     await fillFields({
       'Name in English': 'x'.repeat(121),
@@ -62,7 +61,7 @@ describe('a product', () => {
       'Member price': '2,5',
       'Purji days': '366',
     });
-    await pressControl('Save');
+    await press('Save');
 
     expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
     expect(screen.getByText('Use 120 letters or fewer.')).toBeOnTheScreen();
@@ -74,11 +73,11 @@ describe('a product', () => {
 
   it('keeps typed values, and replaces prefilled ones, when its kind changes', async () => {
     const { database } = await openPriceList();
-    await pressControl('Grass');
+    await press('Grass');
     await fillFields({ 'Name in English': 'Dry wood', 'Price / bhari': '8', 'Purji days': '0' });
 
-    await pressControl('Firewood', 'radio');
-    await pressControl('Save');
+    await press('Firewood', 'radio');
+    await press('Save');
 
     expect(database.products.list()).toMatchObject([
       { kind: 'firewood', nameEn: 'Dry wood', nameNe: 'दाउरा', unit: 'kg', unitPrice: 800 },
@@ -88,9 +87,9 @@ describe('a product', () => {
   it('takes no chhapan once its unit is not cft', async () => {
     const { office } = await openProduct(buildTimberProduct());
 
-    await pressControl('pcs', 'radio');
+    await press('pcs', 'radio');
     expect(screen.queryByText('Needs a chhapan')).toBeNull();
-    await pressControl('Save');
+    await press('Save');
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({
       unit: 'piece',
@@ -105,7 +104,7 @@ describe('a product', () => {
     await advanceTime(1_000);
     expect(database.products.get(product.id)?.unitPrice).toBe(6_000);
 
-    await pressControl('Save');
+    await press('Save');
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({ nameEn: 'Fodder' });
   });
@@ -113,8 +112,8 @@ describe('a product', () => {
   it('stays in the list, marked, when it is switched off', async () => {
     await openProduct();
 
-    await pressControl(/On sale/, 'switch');
-    await pressControl('Save');
+    await press(/On sale/, 'switch');
+    await press('Save');
 
     expect(screen.getByText('Not on sale')).toBeOnTheScreen();
   });
@@ -123,8 +122,8 @@ describe('a product', () => {
     await openProduct();
     await fillFields({ 'Price / bhari': '75' });
 
-    await pressControl('Back');
-    await pressControl('Keep editing');
+    await press('Back');
+    await press('Keep editing');
 
     expect(screen.getByLabelText('Price / bhari')).toHaveDisplayValue('75');
   });
@@ -133,11 +132,11 @@ describe('a product', () => {
     const { device, database, product, t } = await openProduct();
     await fillFields({ 'Price / bhari': '75' });
     for (const store of device.stores.values()) store.remainingWriteCount = 0;
-    await pressControl('Save');
+    await press('Save');
     expect(screen.getByText(t('common.errors.saveFailed'))).toBeOnTheScreen();
 
     for (const store of device.stores.values()) store.remainingWriteCount = Infinity;
-    await pressControl('Save');
+    await press('Save');
 
     expect(database.products.get(product.id)?.unitPrice).toBe(7_500);
   });
@@ -146,13 +145,13 @@ describe('a product', () => {
 describe('a ticket type', () => {
   it('needs only its three prices when it comes from a starter', async () => {
     const { office } = await openPriceList();
-    await pressControl('Tickets', 'radio');
-    await pressControl('Jeep safari');
-    await pressControl('Save');
+    await press('Tickets', 'radio');
+    await press('Jeep safari');
+    await press('Save');
     expect(screen.getAllByText('Enter a number.')).toHaveLength(3);
 
     await fillFields({ Adult: '500', Child: '0', Foreigner: '2000' });
-    await pressControl('Save');
+    await press('Save');
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({
       kind: 'jeep_safari',
@@ -177,10 +176,10 @@ describe('a ticket type', () => {
       route: '/price-list?section=tickets',
       testOffice,
     });
-    await pressControl(/Jungle pass/);
+    await press(/Jungle pass/);
 
     await fillFields({ SAARC: '', 'Flat fee': '3000' });
-    await pressControl('Save');
+    await press('Save');
 
     expect(office.listRecords('edit')[0]?.changes).toEqual({ priceSaarc: null, flatFee: 300_000 });
   });

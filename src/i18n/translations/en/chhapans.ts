@@ -27,7 +27,7 @@ export const chhapans = {
     sold: 'Sold {{volume}}',
     marked: 'Marked {{volume}}',
     oversoldMessage:
-      'More was billed than is marked, as can happen on phones that sell offline. The bills stand until an admin voids one or corrects the volume.',
+      'This can happen when phones sell offline. The bills stand. An admin can void one or correct the volume.',
     retiredMessage: 'Retired on {{date}}. Nothing can be sold from it.',
     noSalesMessage: 'Timber bills that use this mark appear here.',
   },
