@@ -48,7 +48,8 @@ export function EmptyPriceListView({ area, icon }: EmptyPriceListViewProps): Rea
           ? {
               label: t('sales.empty.openPriceList'),
               icon: 'tag-multiple-outline',
-              onPress: () => router.navigate('/price-list'),
+              onPress: () =>
+                router.navigate(area === 'tickets' ? '/price-list?section=tickets' : '/price-list'),
             }
           : undefined
       }

@@ -1,3 +1,4 @@
+export { getChangedFields } from './changed-fields';
 export {
   FormAmountField,
   FormChipGroup,

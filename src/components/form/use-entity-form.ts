@@ -12,6 +12,7 @@ import { showToast } from '@/store/toast.store';
 
 import { trySave } from '../error-messages';
 import { goBack, useDiscardGuard } from '../navigation';
+import { getChangedFields } from './changed-fields';
 import { useSchemaForm } from './use-schema-form';
 
 interface EntityFormOptions<Type extends EntityType, Input> {
@@ -31,17 +32,6 @@ interface EntityForm<Input extends FieldValues, Fields> extends UseFormReturn<
 > {
   /** Saves at most once, then leaves the screen. A failed write shows why and keeps the form. */
   saveFields: (fields: Fields) => void;
-}
-
-function getChangedFields<Fields extends object>(
-  fields: Fields,
-  initialFields: Fields | undefined,
-): Partial<Fields> {
-  const changedFields: Partial<Fields> = {};
-  for (const name in fields) {
-    if (fields[name] !== initialFields?.[name]) changedFields[name] = fields[name];
-  }
-  return changedFields;
 }
 
 /**

@@ -77,7 +77,7 @@ export function CreateOfficeScreen(): ReactElement {
         name="code"
         label={t('auth.create.code')}
         placeholder={EXAMPLE_CODE}
- hint={t('auth.create.codeHint')}
+        hint={t('auth.create.codeHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -91,8 +91,12 @@ function BillNumberExample({ officeCode }: { officeCode: string }): ReactElement
   const businessDate = useToday();
   return (
     <HeroCard>
-      <Text preset="caption" color="onHeaderMuted">{t('auth.create.firstBill')}</Text>
-      <Text preset="subtitle" color="onHeader">{formatBillNumber({ officeCode, deviceShort: 'D01', businessDate, sequence: 1 })}</Text>
+      <Text preset="caption" color="onHeaderMuted">
+        {t('auth.create.firstBill')}
+      </Text>
+      <Text preset="subtitle" color="onHeader">
+        {formatBillNumber({ officeCode, deviceShort: 'D01', businessDate, sequence: 1 })}
+      </Text>
     </HeroCard>
   );
 }

@@ -65,11 +65,13 @@ export function SignInScreen(): ReactElement {
           message={t('auth.unsent.message')}
         />
       )}
-<Column justify="center" style={styles.benefits}>
-<ListGroup>
-{BENEFITS.map(({ key, icon }) => (<ListRow key={key} icon={icon} title={t(`auth.signIn.benefits.${key}`)} />))}
-</ListGroup>
-</Column>
+      <Column justify="center" style={styles.benefits}>
+        <ListGroup>
+          {BENEFITS.map(({ key, icon }) => (
+            <ListRow key={key} icon={icon} title={t(`auth.signIn.benefits.${key}`)} />
+          ))}
+        </ListGroup>
+      </Column>
     </Screen>
   );
 }

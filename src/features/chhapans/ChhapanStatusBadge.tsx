@@ -14,11 +14,14 @@ const APPEARANCES: Record<ChhapanStatus, { icon: IconName; tone: Tone }> = {
 };
 
 interface ChhapanStatusBadgeProps {
- chhapan: Chhapan;
- isOnGradient?: boolean;
+  chhapan: Chhapan;
+  isOnGradient?: boolean;
 }
 
-export function ChhapanStatusBadge({ chhapan, isOnGradient = false }: ChhapanStatusBadgeProps): ReactElement {
+export function ChhapanStatusBadge({
+  chhapan,
+  isOnGradient = false,
+}: ChhapanStatusBadgeProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const status = getChhapanStatus(chhapan);

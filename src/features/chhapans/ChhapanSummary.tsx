@@ -22,10 +22,12 @@ export function ChhapanSummary({ chhapan }: { chhapan: Chhapan }): ReactElement 
           <ChhapanStatusBadge chhapan={chhapan} isOnGradient />
         </Row>
         <Row align="baseline" gap="sm">
-        <Text preset="display" color="onHeader" shrinksToFit>
-          {formatQuantity(Math.max(0, remainingCftThousandths))}
-        </Text>
-        <Text preset="subtitle" color="onHeaderMuted">{t('common.units.cft')}</Text>
+          <Text preset="display" color="onHeader" shrinksToFit>
+            {formatQuantity(Math.max(0, remainingCftThousandths))}
+          </Text>
+          <Text preset="subtitle" color="onHeaderMuted">
+            {t('common.units.cft')}
+          </Text>
         </Row>
         <ProgressBar
           fraction={remainingCftThousandths / volumeCftThousandths}

@@ -110,7 +110,9 @@ describe('the form', () => {
 
     await fillFields({ 'Marked volume': '4' });
     await press('Save');
-    expect(office.listRecords('edit')).toMatchObject([{ changes: { volumeCftThousandths: 4_000 } }]);
+    expect(office.listRecords('edit')).toMatchObject([
+      { changes: { volumeCftThousandths: 4_000 } },
+    ]);
   });
 
   it('corrects the mark of an oversold, retired chhapan and nothing else', async () => {

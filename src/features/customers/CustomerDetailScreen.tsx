@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { goBack } from '@/components/navigation';
+import { NotFoundScreen } from '@/components/NotFoundScreen';
 import {
   Avatar,
   Badge,
@@ -19,7 +20,6 @@ import { BillHistoryList } from '@/features/bills';
 import { useFormatter, useTranslation } from '@/i18n';
 
 import { useCustomer } from './customer-hooks';
-import { CustomerNotFoundScreen } from './CustomerNotFoundScreen';
 
 const DETAIL_FIELDS = ['memberNo', 'ward', 'phone', 'address'] as const;
 
@@ -59,7 +59,7 @@ export function CustomerDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const customer = useCustomer(id);
-  if (!customer) return <CustomerNotFoundScreen />;
+  if (!customer) return <NotFoundScreen title={t('customers.detail.title')} />;
   return (
     <Screen
       title={t('customers.detail.title')}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { goBack, useDiscardGuard } from '@/components/navigation';
+import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { Screen } from '@/design-system';
 import type { Customer } from '@/domain/catalog';
 import { useTranslation } from '@/i18n';
@@ -9,13 +10,13 @@ import { showToast } from '@/store/toast.store';
 
 import { useCustomer } from './customer-hooks';
 import { CustomerFormBody, CustomerFormFooter } from './CustomerFormParts';
-import { CustomerNotFoundScreen } from './CustomerNotFoundScreen';
 import { useCustomerForm } from './use-customer-form';
 
 export function CustomerFormScreen(): ReactElement {
+  const { t } = useTranslation();
   const { id, queryText } = useLocalSearchParams<{ id?: string; queryText?: string }>();
   const customer = useCustomer(id);
-  if (id && !customer) return <CustomerNotFoundScreen />;
+  if (id && !customer) return <NotFoundScreen title={t('customers.detail.title')} />;
   return <CustomerEditor customer={customer} queryText={queryText} />;
 }
 

@@ -2,7 +2,12 @@ import { useRef, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { createOptionalTextSchema, createTextSchema, useSchemaForm } from '@/components/form';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  getChangedFields,
+  useSchemaForm,
+} from '@/components/form';
 import { playHaptic } from '@/design-system';
 import type { Customer, CustomerFields } from '@/domain/catalog';
 import { findLikelyDuplicates, type LikelyDuplicate } from '@/domain/customer-index';
@@ -57,14 +62,6 @@ function createDefaultValues(customer: Customer | undefined, query: string): Cus
   };
 }
 
-/** Returns only what the form changed, so that an edit from another phone is not overwritten. */
-function getChanges(fields: CustomerFields, original: Customer): Partial<CustomerFields> {
-  const originalFields = new Map(Object.entries(original));
-  return Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => originalFields.get(field) !== value),
-  );
-}
-
 export function useCustomerForm({
   customer,
   queryText = '',
@@ -95,7 +92,7 @@ export function useCustomerForm({
     setDuplicates(newDuplicates);
     if (newDuplicates.length > 0) return;
 
-    const changes = original ? getChanges(fields, original) : fields;
+    const changes = getChangedFields(fields, original);
     const edit = createEdit<'customer'>(office, original?.id ?? null, changes);
     try {
       database.customers.saveEdit(edit);

@@ -103,8 +103,8 @@ export function SetupChecklist(): ReactElement | null {
         <ListRow
           key={key}
           icon={icon}
- tone={isDone[key] ? 'neutral' : 'primary'}
- trailing={isDone[key] ? <Icon name="check-circle" color="primary" /> : undefined}
+          tone={isDone[key] ? 'neutral' : 'primary'}
+          trailing={isDone[key] ? <Icon name="check-circle" color="primary" /> : undefined}
           title={t(`office.setup.${key}.title`)}
           subtitle={isDone[key] ? t('common.actions.done') : t(`office.setup.${key}.hint`)}
           onPress={() => router.push(route)}

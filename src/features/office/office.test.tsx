@@ -1,7 +1,15 @@
 import { buildProduct } from '@test/factories';
 import { HttpError } from '@test/fake-api/http';
 import { buildLogoPng } from '@test/paper-samples';
-import { act, advanceTime, fillFields, press, renderApp, type RenderAppOptions, screen } from '@test/render-app';
+import {
+  act,
+  advanceTime,
+  fillFields,
+  press,
+  renderApp,
+  type RenderAppOptions,
+  screen,
+} from '@test/render-app';
 import { createTestOffice } from '@test/test-office';
 
 describe('the office profile', () => {

@@ -18,7 +18,10 @@ function queryPriceList(database: LocalDatabase): {
   products: Product[];
   ticketTypes: TicketType[];
 } {
-  return { products: sortCatalogEntries(database.products.list()), ticketTypes: sortCatalogEntries(database.ticketTypes.list()) };
+  return {
+    products: sortCatalogEntries(database.products.list()),
+    ticketTypes: sortCatalogEntries(database.ticketTypes.list()),
+  };
 }
 
 export function PriceListScreen(): ReactElement {

@@ -15,7 +15,8 @@ export const auth = {
   unsent: {
     title_one: '{{count}} record is not sent yet',
     title_other: '{{count}} records are not sent yet',
-    message: 'Nothing is lost. Sending continues when staff of the same office sign in on this phone. Do not uninstall the app.',
+    message:
+      'Nothing is lost. Sending continues when staff of the same office sign in on this phone. Do not uninstall the app.',
   },
   errors: {
     offline: 'Signing in needs the internet. Connect and try again.',
@@ -38,7 +39,7 @@ export const auth = {
     name: 'Office name',
     code: 'Office code',
     codeHint: '4 to 8 English letters or digits. It cannot be changed later.',
- firstBill: 'Every bill number starts with the code',
+    firstBill: 'Every bill number starts with the code',
     codeFormat: 'Use 4 to 8 English letters or digits, with no spaces.',
     codeTaken: 'Another office has this code. Choose a different one.',
     submit: 'Create office',
