@@ -17,3 +17,9 @@ export function sortCatalogEntries<Entry extends Product | TicketType>(
       first.id.localeCompare(second.id),
   );
 }
+
+export function listActiveEntries<Entry extends Product | TicketType>(
+  entries: readonly Entry[],
+): Entry[] {
+  return sortCatalogEntries(entries.filter((entry) => entry.active));
+}

@@ -127,18 +127,3 @@ export interface EditOf<Type extends EntityType> {
 }
 
 export type Edit = { [Type in EntityType]: EditOf<Type> }[EntityType];
-
-/** Oldest first within a kind, so that a tile keeps its position across renames and languages. */
-export function listActiveItems<Item extends Product | TicketType>(
-  items: readonly Item[],
-  kindOrder: readonly Item['kind'][],
-): Item[] {
-  return items
-    .filter((item) => item.active)
-    .sort(
-      (first, second) =>
-        kindOrder.indexOf(first.kind) - kindOrder.indexOf(second.kind) ||
-        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
-        first.id.localeCompare(second.id),
-    );
-}

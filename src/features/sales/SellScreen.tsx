@@ -7,7 +7,8 @@ import { OfficeHeader } from '@/components/OfficeHeader';
 import { TabScreen } from '@/components/TabScreen';
 import { TakingsSummary } from '@/components/TakingsSummary';
 import { Column, Spacer } from '@/design-system';
-import { listActiveItems, PRODUCT_KINDS, type Product } from '@/domain/catalog';
+import type { Product } from '@/domain/catalog';
+import { listActiveEntries } from '@/domain/catalog-order';
 import { SetupChecklist } from '@/features/office';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
@@ -27,7 +28,7 @@ import {
 import { useEditorScroll } from './use-editor-scroll';
 
 function queryActiveProducts(database: LocalDatabase): Product[] {
-  return listActiveItems(database.products.list(), PRODUCT_KINDS);
+  return listActiveEntries(database.products.list());
 }
 
 export function SellScreen(): ReactElement {

@@ -7,7 +7,8 @@ import { OfficeHeader } from '@/components/OfficeHeader';
 import { TabScreen } from '@/components/TabScreen';
 import { TakingsSummary } from '@/components/TakingsSummary';
 import { Row, SectionHeader, Spacer } from '@/design-system';
-import { listActiveItems, TICKET_KINDS, type TicketType } from '@/domain/catalog';
+import type { TicketType } from '@/domain/catalog';
+import { listActiveEntries } from '@/domain/catalog-order';
 import { useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
@@ -15,7 +16,7 @@ import { useDatabaseQuery } from '@/store/database-hooks';
 import { TicketTypeTile } from './TicketTypeTile';
 
 function queryActiveTicketTypes(database: LocalDatabase): TicketType[] {
-  return listActiveItems(database.ticketTypes.list(), TICKET_KINDS);
+  return listActiveEntries(database.ticketTypes.list());
 }
 
 export function TicketsScreen(): ReactElement {
