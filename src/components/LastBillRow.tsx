@@ -3,15 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ShortcutRow } from '@/design-system';
 import { getSequenceText } from '@/domain/bill-number';
-import type { Bill } from '@/domain/bills';
 import { useFormatter, useTranslation } from '@/i18n';
-import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
-
-function queryLastBill({ bills, voids }: LocalDatabase): { bill: Bill; isVoided: boolean } | null {
-  const bill = bills.getLast();
-  return bill ? { bill, isVoided: voids.find(bill.id) !== undefined } : null;
-}
+import { queryLastBill } from '@/store/home-queries';
 
 export function LastBillRow(): ReactElement | null {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { Row, Text } from '@/design-system';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
+import { queryTakings } from '@/store/home-queries';
 import { useOffice, usePermission } from '@/store/office-context';
 import { useToday } from '@/store/time-hooks';
 
@@ -20,17 +21,14 @@ export function TakingsSummary({
   // The first query reads the whole day, so it waits until the form is on screen.
   const today = useDeferredValue<string | null>(useToday(), null);
 
-  const queryTakings = useCallback(
-    ({ bills, voids }: LocalDatabase) => {
-      if (today === null) return null;
-      const voidedBillIds = new Set(voids.list().map(({ billId }) => billId));
-      return bills
-        .getDailyTakings(today)
-        .calculateTakings({ clerkUid, isTicketsOnly }, voidedBillIds);
-    },
-    [today, clerkUid, isTicketsOnly],
+  const takings = useDatabaseQuery(
+    ['bills', 'voids'],
+    useCallback(
+      (database: LocalDatabase) =>
+        today === null ? null : queryTakings(database, today, { clerkUid, isTicketsOnly }),
+      [today, clerkUid, isTicketsOnly],
+    ),
   );
-  const takings = useDatabaseQuery(['bills', 'voids'], queryTakings);
 
   return (
     <Row accessible testID="takings" gap="sm" align="baseline">

@@ -5,6 +5,7 @@ import type { Topic } from '@/local-db/change-feed';
 import type { LocalDatabase } from '@/local-db/local-database';
 import type { OutboxCounts } from '@/local-db/outbox';
 
+import { queryOfficeProfile } from './home-queries';
 import { useOffice } from './office-context';
 
 /**
@@ -28,10 +29,6 @@ function queryOutboxCounts(database: LocalDatabase): OutboxCounts {
 
 export function useOutboxCounts(): OutboxCounts {
   return useDatabaseQuery(['outbox'], queryOutboxCounts);
-}
-
-function queryOfficeProfile(database: LocalDatabase): Office | undefined {
-  return database.offices.list()[0];
 }
 
 /** Undefined only when the stored row is unreadable. */

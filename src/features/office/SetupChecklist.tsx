@@ -15,30 +15,17 @@ import {
   Text,
 } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import type { LocalDatabase } from '@/local-db/local-database';
 import { useSettings } from '@/store/app-context';
 import { useDatabaseQuery } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
+
+import { querySetupState } from './setup-state';
 
 const STEPS = [
   { key: 'prices', icon: 'tag-plus-outline', route: '/price-list' },
   { key: 'printer', icon: 'printer-outline', route: '/printer' },
   { key: 'staff', icon: 'account-plus-outline', route: '/staff' },
 ] as const;
-
-interface SetupState {
-  hasPrices: boolean;
-  hasStaff: boolean;
-  isDismissed: boolean;
-}
-
-function querySetupState(database: LocalDatabase): SetupState {
-  return {
-    hasPrices: database.products.list().length + database.ticketTypes.list().length > 0,
-    hasStaff: database.staff.list().length > 1,
-    isDismissed: database.metadata.get('isSetupDismissed') ?? false,
-  };
-}
 
 /**
  * An admin's first steps: a card while the price list is empty, then one row with the next step.

@@ -7,11 +7,9 @@ import { OfficeHeader } from '@/components/OfficeHeader';
 import { TabScreen } from '@/components/TabScreen';
 import { TakingsSummary } from '@/components/TakingsSummary';
 import { Column, Spacer } from '@/design-system';
-import type { Product } from '@/domain/catalog';
-import { listActiveEntries } from '@/domain/catalog-order';
 import { SetupChecklist } from '@/features/office';
-import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
+import { queryActiveProducts } from '@/store/home-queries';
 
 import { CustomerRow } from './CustomerRow';
 import { LineEditor } from './LineEditor';
@@ -26,10 +24,6 @@ import {
   useUnshownBillRecovery,
 } from './use-draft-navigation';
 import { useEditorScroll } from './use-editor-scroll';
-
-function queryActiveProducts(database: LocalDatabase): Product[] {
-  return listActiveEntries(database.products.list());
-}
 
 export function SellScreen(): ReactElement {
   const [store] = useState(createSaleDraftStore);
