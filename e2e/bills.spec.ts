@@ -15,6 +15,7 @@ test('an admin finds a bill by its short code and voids it offline', async ({ op
   await page.getByLabel(t('bills.search')).fill(getShortCode(sale.purji?.code ?? ''));
   await expect(phone.getButton('Ram Mahato')).toBeHidden();
   await phone.getButton('Sita Chaudhary').click();
+  await phone.getButton(t('receipt.moreActions')).click();
   await phone.getButton(t('receipt.voidBill')).click();
   await page.getByRole('radio', { name: t('bills.void.reasons.duplicate') }).click();
   await page

@@ -35,6 +35,7 @@ defineScenario(
       .filter({ hasText: t('common.units.bhari') })
       .first()
       .click();
+    await phone.getButton(t('receipt.moreActions')).click();
     await phone.getButton(t('receipt.voidBill')).click();
     await selectChip(t('bills.void.reasons.mistake'));
     await capture('bill-void');

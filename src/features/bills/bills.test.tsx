@@ -44,6 +44,7 @@ async function enterQuery(query: string): Promise<void> {
 
 async function openVoidSheet(): Promise<void> {
   await press(/Maya Gurung/);
+  await press('More actions');
   await press('Void bill');
   await advanceTime(500);
 }

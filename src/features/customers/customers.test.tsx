@@ -143,6 +143,7 @@ describe("a customer's history", () => {
 describe('the customer picker', () => {
   it('adds the searched name as a new customer of the current sale', async () => {
     const { database } = await renderCustomers({ route: '/', isOnline: false });
+    await press(/Grass/, 'radio');
     await press(/^Customer/);
     await enterText('Name, phone or member no.', 'Gita Bote');
 
