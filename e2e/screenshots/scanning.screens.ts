@@ -64,6 +64,10 @@ defineScenario('verdicts', createGuardOptions, async ({ phone, t, capture }) => 
 
   await phone.getButton(t('scanning.headCount', { count: 12 })).click();
   await phone.page.getByTestId('scan-log-row').first().waitFor();
+  await phone.page
+    .getByText(t('scanning.entryConfirmed'))
+    .and(phone.page.locator(':not([data-testid=scan-log-row] *)'))
+    .waitFor({ state: 'hidden' });
   await capture('scan-log');
 });
 

@@ -20,6 +20,7 @@ interface SheetProps {
   /** Replaces the title bar, on a band of `headerColor`. */
   header?: ReactNode;
   headerColor?: ColorName;
+  handleColor?: ColorName;
   /** `scroll` fits the content; `list` is a tall fixed area for a search field and a `CardList`. */
   body?: 'scroll' | 'list';
   /** Pinned under the body. */
@@ -39,6 +40,7 @@ function OpenSheet({
   title,
   header,
   headerColor = 'background',
+  handleColor = 'outline',
   body = 'scroll',
   footer,
   testID,
@@ -74,7 +76,7 @@ function OpenSheet({
       testIDs={{ sheet: testID }}
     >
       <View style={[styles.header, { backgroundColor: colors[headerColor] }]}>
-        <View style={[styles.handle, headerColor !== 'background' && styles.handleOnColor]} />
+        <View style={[styles.handle, { backgroundColor: colors[handleColor] }]} />
         {header}
         {!header && title ? (
           <View style={styles.titleBar}>
@@ -120,10 +122,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     height: 4,
     marginVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.outline,
     opacity: 0.6,
   },
-  handleOnColor: { backgroundColor: colors.onHeader },
   titleBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   body: { flexGrow: 0, flexShrink: 1 },

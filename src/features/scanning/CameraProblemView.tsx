@@ -56,17 +56,17 @@ export function CameraProblemView({
       }
     >
       <ClockBanner />
-      <ShortcutRow
-        icon="account-multiple-outline"
-        title={t('scanning.headCount', { count: headCount })}
-        onPress={() => router.push('/scan-log')}
-      />
       <StateView
         icon={isFirstRequest ? 'camera-outline' : 'camera-off-outline'}
         tone={isFirstRequest ? 'primary' : 'warning'}
         title={t(`scanning.camera.${problem}.title`)}
         message={t(`scanning.camera.${problem}.message`)}
         secondaryAction={problem === 'denied' ? settingsAction : undefined}
+      />
+      <ShortcutRow
+        icon="account-multiple-outline"
+        title={t('scanning.headCount', { count: headCount })}
+        onPress={() => router.push('/scan-log')}
       />
     </TabScreen>
   );

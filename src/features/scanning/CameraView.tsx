@@ -56,14 +56,14 @@ export function CameraView({
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </Row>
+        <Row>
+          <SyncBadge surface="camera" />
+        </Row>
         <ClockBanner />
         <View style={styles.center}>
           <View style={styles.viewfinder} />
           <Row>
             <StatusPill tone="camera" label={hint} />
-          </Row>
-          <Row>
-            <SyncBadge surface="camera" />
           </Row>
         </View>
       </View>
@@ -85,8 +85,8 @@ function HeadCountPill(): ReactElement {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   screen: { backgroundColor: colors.camera },
-  overlay: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  center: { flex: 1, alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg },
+  overlay: { flex: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  center: { flex: 1, alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   viewfinder: {
     flexShrink: 1,
     width: VIEWFINDER_SIZE,

@@ -65,6 +65,7 @@ export function VerdictSheet(props: VerdictSheetProps): ReactElement {
       testID="verdict-sheet"
       onClose={props.onClose}
       headerColor={background}
+      handleColor={foreground}
       header={
         <Row accessible role="heading" gap="lg" style={styles.header}>
           <Icon name={icon} size={VERDICT_ICON_SIZE} color={foreground} />

@@ -16,7 +16,7 @@ const RED = { background: 'invalid', foreground: 'onInvalid' } as const;
 
 export const VERDICT_APPEARANCES: Record<CheckpointVerdict['status'], VerdictAppearance> = {
   valid: { ...GREEN, icon: 'check-circle', haptic: 'valid' },
-  unconfirmed: { ...BLUE, icon: 'check-decagram', haptic: 'unconfirmed' },
+  unconfirmed: { ...BLUE, icon: 'shield-check-outline', haptic: 'unconfirmed' },
   used: { ...AMBER, icon: 'clock-alert', haptic: 'used' },
   wrong_date: { ...AMBER, icon: 'calendar-alert', haptic: 'error' },
   not_valid_today: { ...RED, icon: 'calendar-clock', haptic: 'outsideValidity' },

@@ -12,7 +12,6 @@ import {
   KindIcon,
   playHaptic,
   Screen,
-  Spacer,
   TotalsCard,
 } from '@/design-system';
 import type { TicketType } from '@/domain/catalog';
@@ -62,6 +61,13 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
       footer={
         <>
           {partyError && <Field error={t(`tickets.errors.${partyError}`, { maxParty })} />}
+          <PaymentMethodChips
+            value={payment}
+            onChange={(method) => {
+              setValue('payment', method);
+              if (method === 'cash') resetField('paymentReference');
+            }}
+          />
           <Button
             label={t('tickets.issueAndPrint')}
             icon="printer-outline"
@@ -100,14 +106,6 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
           <KeyValueRow label={t(`paper.ticket.flatFees.${kind}`)} value={formatMoney(flatFee)} />
         ) : null}
       </TotalsCard>
-      <Spacer />
-      <PaymentMethodChips
-        value={payment}
-        onChange={(method) => {
-          setValue('payment', method);
-          if (method === 'cash') resetField('paymentReference');
-        }}
-      />
       {payment === 'digital' && (
         <FormTextField
           control={control}
