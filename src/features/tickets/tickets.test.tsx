@@ -2,6 +2,7 @@ import type { TicketType } from '@/domain/catalog';
 import { buildSale, buildTicket, buildTicketType, buildVoid, TEST_DATE } from '@test/factories';
 import {
   advanceTime,
+  fillFields,
   fireEvent,
   press,
   renderApp,
@@ -9,7 +10,6 @@ import {
   screen,
   waitFor,
 } from '@test/render-app';
-import { fillFields } from '@test/screen-actions';
 import { createTestOffice } from '@test/test-office';
 
 async function renderForm(overrides: Partial<TicketType> = {}, options: RenderAppOptions = {}) {
