@@ -29,16 +29,21 @@ def begin_snapshot(session: Session) -> None:
 
 
 def get_report_rows(session: Session, scope: ReportScope) -> ReportRows:
-    execute = session.connection().execute
-    voided_bills = execute(select_latest_voided_bills(scope)).all()
+    def fetch_rows(query: Select[Any]) -> list[dict[str, Any]]:
+        # Pydantic reads a dict several times faster than a row's attributes.
+        result = session.connection().execute(query)
+        names = list(result.keys())
+        return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+    voided_bills = fetch_rows(select_latest_voided_bills(scope))
     return ReportRows.model_validate(
         {
-            "takings": execute(select_takings(scope)).all(),
-            "products": execute(select_product_totals(scope)).all(),
-            "tickets": execute(select_ticket_totals(scope)).all(),
+            "takings": fetch_rows(select_takings(scope)),
+            "products": fetch_rows(select_product_totals(scope)),
+            "tickets": fetch_rows(select_ticket_totals(scope)),
             "voided_bills": voided_bills,
-            "void_count": voided_bills[0].void_count if voided_bills else 0,
-            "void_total": voided_bills[0].void_total if voided_bills else 0,
+            "void_count": voided_bills[0]["void_count"] if voided_bills else 0,
+            "void_total": voided_bills[0]["void_total"] if voided_bills else 0,
         }
     )
 
@@ -91,12 +96,15 @@ def select_item_totals(
 
 def select_voided_bills(scope: ReportScope) -> Select[Any]:
     """Select each voided bill once, with the void that the server accepted first."""
+    # As a join, this would be planned as a scan of every record.
+    revision = select(col(StoredRecord.revision)).where(
+        col(StoredRecord.id) == VoidEntry.id, col(StoredRecord.office_id) == VoidEntry.office_id
+    )
     first_voids = (
         select(VoidEntry)
-        .join(StoredRecord)
         .where(col(VoidEntry.office_id) == scope.office_id)
         .distinct(col(VoidEntry.bill_id))
-        .order_by(col(VoidEntry.bill_id), col(StoredRecord.revision))
+        .order_by(col(VoidEntry.bill_id), revision.scalar_subquery())
         .subquery()
     )
     return (

@@ -43,11 +43,8 @@ function createBreakdown({ items, visitors, clerks }: Report, locale: PaperLocal
     ...createSection(
       t('reports.sections.items'),
       items.flatMap((item) => [
-        createRow(
-          `${formatName(item)} · ${formatItemVolume(item, locale)}`,
-          formatAmount(item.total),
-        ),
-        createNote(formatPaymentSplit(item, locale)),
+        createRow(formatName(item), formatAmount(item.total)),
+        createNote(`${formatItemVolume(item, locale)} · ${formatPaymentSplit(item, locale)}`),
       ]),
     ),
     ...createSection(
@@ -59,11 +56,10 @@ function createBreakdown({ items, visitors, clerks }: Report, locale: PaperLocal
     ...createSection(
       t('reports.sections.clerks'),
       clerks.flatMap((clerk) => [
-        createRow(
-          `${clerk.name} · ${t('common.counts.bills', { count: clerk.billCount })}`,
-          formatAmount(clerk.total),
+        createRow(clerk.name, formatAmount(clerk.total)),
+        createNote(
+          `${t('common.counts.bills', { count: clerk.billCount })} · ${formatPaymentSplit(clerk, locale)}`,
         ),
-        createNote(formatPaymentSplit(clerk, locale)),
       ]),
     ),
   ];
