@@ -14,6 +14,8 @@ from salpat.reports.schemas import ReportRange, ReportRows
 from salpat.reports.scope import ReportScope
 from salpat.staff.models import Role, Staff
 
+GroupKeys = tuple[Label[Any], ...]
+
 
 def get_staff_report(session: Session, staff: Staff, report_range: ReportRange) -> ReportRows:
     """Return the office's rows to an admin, and their own to a clerk."""
@@ -64,12 +66,15 @@ def select_takings(scope: ReportScope) -> Select[Any]:
 
 
 def select_product_totals(scope: ReportScope) -> Select[Any]:
-    keys = (col(SaleLineEntry.product_id).label("item_id"), col(SaleLineEntry.unit).label("unit"))
+    keys: GroupKeys = (
+        col(SaleLineEntry.product_id).label("item_id"),
+        col(SaleLineEntry.unit).label("unit"),
+    )
     return select_item_totals(scope, SaleLineEntry, Product, keys, ("qty", "total"))
 
 
 def select_ticket_totals(scope: ReportScope) -> Select[Any]:
-    keys = (col(TicketEntry.type_id).label("item_id"),)
+    keys: GroupKeys = (col(TicketEntry.type_id).label("item_id"),)
     summed_names = ("adults", "children", "saarc", "foreigners", "total")
     return select_item_totals(scope, TicketEntry, TicketType, keys, summed_names)
 
@@ -78,7 +83,7 @@ def select_item_totals(
     scope: ReportScope,
     entry: type[SaleLineEntry | TicketEntry],
     item: type[Product | TicketType],
-    keys: tuple[Label[Any], ...],
+    keys: GroupKeys,
     summed_names: tuple[str, ...],
 ) -> Select[Any]:
     """Sum the columns `summed_names` of `entry` by `keys` and payment, with the item's names."""
