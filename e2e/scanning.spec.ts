@@ -71,9 +71,13 @@ test("acceptance 8: tomorrow's ticket is not valid today", async ({ openPhone })
   await expect(gate.getButton('Confirm entry')).toBeHidden();
 });
 
-test('acceptance 12: a ticket that the admin voided scans as INVALID', async ({ openPhone }) => {
+test('acceptance 12: a ticket that the admin voided scans as INVALID and leaves the day’s totals', async ({
+  openPhone,
+}) => {
   const { office, counter } = await openCounter(openPhone, 'admin');
   const code = await issueTicket(counter);
+  const reader = await openPhone({ email: office.admin.email, route: '/reports' });
+  await expect(reader.page.getByTestId('report-total')).toHaveText('Rs 100.00', LIVE_UPDATE);
   await counter.getButton(counter.t('receipt.voidBill')).click();
   await counter.page.getByRole('radio', { name: counter.t('bills.void.reasons.mistake') }).click();
   await counter.getButton(counter.t('bills.void.submit')).last().click();
@@ -81,6 +85,9 @@ test('acceptance 12: a ticket that the admin voided scans as INVALID', async ({ 
   const gate = await openPhone({ email: office.guard.email });
 
   await expect(await scanCode(gate, code)).toContainText(/INVALID.*Voided by the office/);
+  await expect(reader.page.getByTestId('report-total')).toHaveText('Rs 0.00', LIVE_UPDATE);
+  await expect(reader.getText(reader.t('bills.void.reasons.mistake'))).toBeVisible();
+  await expect(reader.getText('Rs 100 voided, left out of the totals.')).toBeVisible();
 });
 
 test('the first of two offline entries stands after three phones sync', async ({ openPhone }) => {

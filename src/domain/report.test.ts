@@ -103,7 +103,7 @@ describe('a report period', () => {
 describe('a phone may hold unsent bills of 9 January', () => {
   it.each([
     ['that last synced during that day', '2027-01-09T18:14:00.000Z', true],
-    ['that has never synced', null, true],
+    ['unless it has never synced, and so has no price list', null, false],
     ['unless it synced after that day', '2027-01-09T18:15:00.000Z', false],
     ['unless it was silent for over 30 days before', '2026-12-01T00:00:00.000Z', false],
   ])('%s', (_title, lastSyncAt, isListed) => {

@@ -27,13 +27,21 @@ function createRow(left: string, right: string): PaperBlock {
   return { type: 'row', left, right };
 }
 
+function createEntry(name: string, amount: string, note: string): PaperBlock[] {
+  return [{ type: 'row', left: name, right: amount, isBold: true }, createNote(note)];
+}
+
 function createNote(text: string): PaperBlock {
   return { type: 'text', text, size: 'small' };
 }
 
 function createSection(title: string, blocks: PaperBlock[]): PaperBlock[] {
   if (blocks.length === 0) return [];
-  return [{ type: 'divider' }, { type: 'text', text: title, isBold: true }, ...blocks];
+  return [
+    { type: 'divider' },
+    { type: 'text', text: title, isBold: true, align: 'center' },
+    ...blocks,
+  ];
 }
 
 function createBreakdown({ items, visitors, clerks }: Report, locale: PaperLocale): PaperBlock[] {
@@ -42,10 +50,13 @@ function createBreakdown({ items, visitors, clerks }: Report, locale: PaperLocal
   return [
     ...createSection(
       t('reports.sections.items'),
-      items.flatMap((item) => [
-        createRow(formatName(item), formatAmount(item.total)),
-        createNote(`${formatItemVolume(item, locale)} · ${formatPaymentSplit(item, locale)}`),
-      ]),
+      items.flatMap((item) =>
+        createEntry(
+          formatName(item),
+          formatAmount(item.total),
+          `${formatItemVolume(item, locale)} · ${formatPaymentSplit(item, locale)}`,
+        ),
+      ),
     ),
     ...createSection(
       t('reports.sections.visitors'),
@@ -55,12 +66,11 @@ function createBreakdown({ items, visitors, clerks }: Report, locale: PaperLocal
     ),
     ...createSection(
       t('reports.sections.clerks'),
-      clerks.flatMap((clerk) => [
-        createRow(clerk.name, formatAmount(clerk.total)),
-        createNote(
-          `${t('common.counts.bills', { count: clerk.billCount })} · ${formatPaymentSplit(clerk, locale)}`,
-        ),
-      ]),
+      clerks.flatMap((clerk) => {
+        const billsText = t('common.counts.bills', { count: clerk.billCount });
+        const note = `${billsText} · ${formatPaymentSplit(clerk, locale)}`;
+        return createEntry(clerk.name, formatAmount(clerk.total), note);
+      }),
     ),
   ];
 }

@@ -14,7 +14,8 @@ export function formatPeriod(
   if (kind === 'month') return formatDate(startDate, 'month', 'bikram_sambat');
   const fiscalYear = kind === 'fiscalYear' && getFiscalYearLabel(startDate, table);
   if (fiscalYear) return t('reports.fiscalYearLabel', { year: formatDigits(fiscalYear) });
-  return `${formatDate(startDate, kind === 'week' ? 'short' : 'long')} – ${formatDate(endDate)}`;
+  const style = kind === 'week' ? 'short' : 'long';
+  return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
 }
 
 /** `83 bhari`, or `14 people`. */

@@ -120,6 +120,21 @@ describe('a longer period', () => {
 });
 
 describe('the workbook export', () => {
+  it('shares the file although a poll was lost', async () => {
+    const { t, api, device } = await renderApp({ signInAs: 'admin', route });
+    const shareFile = jest.spyOn(device.services.files, 'shareFile').mockResolvedValue();
+    api.setRoute('POST /reports/workbooks', () => ({ id: 'export', status: 'pending' }));
+    api.setRoute('GET /reports/workbooks/{id}', () => ({ id: 'export', status: 'ready' }));
+    api.setRoute('GET /reports/workbooks/{id}/file', () => 'workbook');
+    api.setFault({ type: 'lost_reply', path: '/reports/workbooks/export', requestCount: 1 });
+    await pressControl(t('reports.export.title'));
+    await pressControl(t('reports.export.submit'));
+    await advanceTime(20_000);
+    expect(shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'BAGH_2027-01-10_2027-01-10.xlsx' }),
+    );
+  });
+
   it('offers a retry when the server could not build the workbook', async () => {
     const { t, api } = await renderApp({ signInAs: 'admin', route });
     api.setRoute('POST /reports/workbooks', () => ({ id: 'export', status: 'pending' }));

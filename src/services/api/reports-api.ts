@@ -7,6 +7,8 @@ import { type ApiClient, ApiError, type Schemas } from './api-client';
 import { decodeLine } from './wire-format';
 
 const POLL_INTERVAL_MS = 1000;
+/** A few unanswered polls in a row must not discard a build that is under way. */
+const MAX_LOST_POLL_COUNT = 5;
 /** A busy year's workbook is about 20 MB. */
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
@@ -40,9 +42,17 @@ export async function fetchWorkbook(
     signal,
   });
   const url = `/reports/workbooks/${progress.id}`;
+  let lostPollCount = 0;
   while (progress.status === 'pending') {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    progress = await api.request<Schemas['WorkbookProgress']>({ url, signal });
+    try {
+      progress = await api.request<Schemas['WorkbookProgress']>({ url, signal });
+      lostPollCount = 0;
+    } catch (error) {
+      lostPollCount += 1;
+      const isLost = error instanceof ApiError && error.status === null && !signal?.aborted;
+      if (!isLost || lostPollCount > MAX_LOST_POLL_COUNT) throw error;
+    }
   }
   if (progress.status === 'failed') throw new ApiError('internal_error', 500);
   const file = await api.request<ArrayBuffer>({

@@ -14,6 +14,14 @@ const BAR_WIDTH_RATIO = 0.7;
 /** Narrower bars touch, because a gap would be thinner than a pixel. */
 const MIN_SPACED_SLOT_WIDTH = 3;
 const MAX_WEEKDAY_LABEL_COUNT = 7;
+const LONGEST_MONTH_DAY_COUNT = 32;
+
+/** Beyond a month, empty days at either end would squeeze the bars into a line. */
+function trimEmptyDays(days: DayTakings[]): DayTakings[] {
+  if (days.length <= LONGEST_MONTH_DAY_COUNT) return days;
+  const hasBills = days.map((day) => day.billCount > 0);
+  return days.slice(hasBills.indexOf(true), hasBills.lastIndexOf(true) + 1);
+}
 
 /** Returns the SVG path of the bar at `index`. One path holds a year of bars at little cost. */
 function createBarPath(index: number, slotWidth: number, fraction: number): string {
@@ -47,8 +55,9 @@ function AxisLabels({ days }: { days: DayTakings[] }): ReactElement {
   );
 }
 
-/** Takings by day. It names the best day until the user taps another. */
-export function DayChart({ days }: { days: DayTakings[] }): ReactElement {
+/** Names the best day until the user taps another. At least one day must have a bill. */
+export function DayChart({ days: allDays }: { days: DayTakings[] }): ReactElement {
+  const days = trimEmptyDays(allDays);
   const { t } = useTranslation();
   const { formatDate, formatMoneyCompact, formatWeekday } = useFormatter();
   const { colors } = useTheme();

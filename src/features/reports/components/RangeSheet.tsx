@@ -59,7 +59,7 @@ export function RangeSheet({ initialRange, onSelect, onClose }: RangeSheetProps)
             key={field}
             icon={field === 'startDate' ? 'calendar-today' : 'calendar-check-outline'}
             title={t(`reports.range.${field}`)}
-            subtitle={formatDualDate(range[field])}
+            subtitle={formatDualDate(range[field]).replace(' · ', '\n')}
             onPress={() => void pickDate(field)}
           />
         ))}

@@ -53,7 +53,7 @@ export function TakingsCard({ periodLabel, selection, takings }: TakingsCardProp
   const { period, previousPeriod, nextPeriod, selectPeriod } = selection;
   return (
     <HeroCard>
-      <Row gap="xs" style={takings && styles.periodRow}>
+      <Row gap="xs" style={takings ? styles.periodRow : styles.lonePeriodRow}>
         <Column fills gap="none" accessible>
           <Text preset="bodyStrong" color="onHeader">
             {periodLabel}
@@ -95,6 +95,7 @@ export function TakingsCard({ periodLabel, selection, takings }: TakingsCardProp
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   periodRow: { marginTop: -spacing.xs },
+  lonePeriodRow: { marginVertical: -spacing.xs },
   segment: { width: SPLIT_BAR_HEIGHT, height: SPLIT_BAR_HEIGHT, borderRadius: radii.pill },
   cash: { backgroundColor: colors.chartCash },
   digital: { backgroundColor: colors.chartDigital },
