@@ -44,6 +44,10 @@ export interface PaperDocument {
 export const QR_ERROR_CORRECTION_LEVEL = 'M';
 export const QR_QUIET_ZONE_MODULES = 4;
 
+export function createRow(left: string, right: string, isBold = false): RowBlock {
+  return { type: 'row', left, right, isBold };
+}
+
 /** Returns no block when `value` is absent, for spreading into a block list. */
 export function createOptionalRow(label: string, value: string | null): RowBlock[] {
   return value ? [{ type: 'row', left: label, right: value }] : [];

@@ -11,6 +11,7 @@ import {
   type BillPaperContext,
   createOfficeHeader,
   createPaperLocale,
+  createRow,
   formatPaperDate,
   type PaperBlock,
   type PaperDocument,
@@ -21,10 +22,6 @@ import {
 import { createBillRows, describeLateVoids } from './closing-text';
 
 const DIVIDER: PaperBlock = { type: 'divider' };
-
-function createRow(left: string, right: string, isBold = false): PaperBlock {
-  return { type: 'row', left, right, isBold };
-}
 
 function createCashBlocks(closing: Closing, { t, formatter }: PaperLocale): PaperBlock[] {
   const { formatAmount, formatCount, formatMoney, language } = formatter;

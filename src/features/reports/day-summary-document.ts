@@ -5,6 +5,7 @@ import {
   type BillPaperContext,
   createOfficeHeader,
   createPaperLocale,
+  createRow,
   formatPaperDate,
   type PaperBlock,
   type PaperDocument,
@@ -23,12 +24,8 @@ export interface DaySummaryContext extends Omit<BillPaperContext, 'billVoid'> {
   printedAt: Date;
 }
 
-function createRow(left: string, right: string): PaperBlock {
-  return { type: 'row', left, right };
-}
-
 function createEntry(name: string, amount: string, note: string): PaperBlock[] {
-  return [{ type: 'row', left: name, right: amount, isBold: true }, createNote(note)];
+  return [createRow(name, amount, true), createNote(note)];
 }
 
 function createNote(text: string): PaperBlock {
