@@ -10,6 +10,7 @@ import {
 import type { Closing, ClosingSummary } from '@/domain/closings';
 
 import type { BillRepository } from './bill-repository';
+import { MirroredTable } from './mirrored-table';
 import { RecordTable } from './record-table';
 import { overlayRows, type RepositoryContext } from './repository-context';
 import { isClosing, isLedgerRow } from './row-shapes';
@@ -26,7 +27,7 @@ interface LedgerRow {
 /** Closings, and each clerk's ledger of the bills that they made on this phone. */
 export class ClosingRepository {
   readonly table: RecordTable<Closing>;
-  private readonly ledgers: RecordTable<LedgerRow>;
+  private readonly ledgers: MirroredTable<LedgerRow>;
 
   constructor(
     private readonly context: RepositoryContext,
@@ -34,7 +35,7 @@ export class ClosingRepository {
     private readonly voids: VoidRepository,
   ) {
     this.table = new RecordTable(context.store, 'closing', isClosing);
-    this.ledgers = new RecordTable(context.store, 'closing-ledger', isLedgerRow);
+    this.ledgers = new MirroredTable(context.store, 'closing-ledger', isLedgerRow);
   }
 
   get(id: string): Closing | undefined {

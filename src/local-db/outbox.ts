@@ -2,6 +2,7 @@ import type { PushReason } from '@/services/api/sync-api';
 
 import type { ChangeFeed, Topic } from './change-feed';
 import type { JsonStore } from './json-store';
+import { MirroredTable } from './mirrored-table';
 import {
   getLookupValues,
   type OutboxEntry,
@@ -10,7 +11,7 @@ import {
   type RecordType,
   type SyncState,
 } from './outbox-entry';
-import { OutboxStorage } from './outbox-storage';
+import { isOutboxEntry } from './row-shapes';
 
 export interface OutboxCounts {
   pendingCount: number;
@@ -23,15 +24,17 @@ export class Outbox {
   private readonly index = new Map<string, Map<string, OutboxEntry>>();
   private readonly counts = { pending: 0, conflict: 0 };
   private readonly saveListeners = new Set<() => void>();
-  private readonly storage: OutboxStorage;
+  private readonly table: MirroredTable<OutboxEntry>;
   private lastSequence = 0;
 
   constructor(
     store: JsonStore,
     private readonly changes: ChangeFeed,
   ) {
-    this.storage = new OutboxStorage(store);
-    for (const entry of this.storage.loadEntries()) this.addToMemory(entry);
+    this.table = new MirroredTable(store, 'outbox', isOutboxEntry);
+    const entries = this.table.listIds().flatMap((id) => this.table.get(id) ?? []);
+    entries.sort((first, second) => first.sequence - second.sequence);
+    for (const entry of entries) this.addToMemory(entry);
   }
 
   get(id: string): OutboxEntry | undefined {
@@ -44,8 +47,9 @@ export class Outbox {
   }
 
   /** Returns the records of `type`; with `lookupValue`, those with that date or referenced id. */
-  listRecords<Type extends RecordType>(type: Type, lookupValue = ''): RecordsByType[Type][] {
-    const entries = this.index.get(`${type}:${lookupValue}`)?.values() ?? [];
+  listRecords<Type extends RecordType>(type: Type, lookupValue?: string): RecordsByType[Type][] {
+    const indexKey = lookupValue === undefined ? type : `${type}:${lookupValue}`;
+    const entries = this.index.get(indexKey)?.values() ?? [];
     return Array.from(entries, (entry) => entry.data as RecordsByType[Type]);
   }
 
@@ -97,7 +101,7 @@ export class Outbox {
   remove(id: string): void {
     const entry = this.entries.get(id);
     if (entry === undefined) return;
-    this.storage.remove(id);
+    this.table.remove(id);
     this.entries.delete(id);
     this.adjustCount(entry, -1);
     for (const indexKey of getIndexKeys(entry)) {
@@ -128,7 +132,7 @@ export class Outbox {
   }
 
   private write(entry: OutboxEntry): void {
-    this.storage.write(entry);
+    this.table.put(entry);
     this.addToMemory(entry);
     this.changes.publish(...getTopics(entry));
   }
@@ -157,9 +161,8 @@ export class Outbox {
 function getIndexKeys(entry: OutboxEntry): string[] {
   // A snapshot is not a pending change, so it is never laid over the server's row.
   if (entry.snapshotRevision !== null) return [];
-  return ['', ...getLookupValues(entry)]
-    .filter((value) => value !== null)
-    .map((value) => `${entry.type}:${value}`);
+  const lookupValues = getLookupValues(entry).filter((value) => value !== null);
+  return [entry.type, ...lookupValues.map((value) => `${entry.type}:${value}`)];
 }
 
 function getTopics(entry: OutboxEntry): Topic[] {
