@@ -1,5 +1,6 @@
-import { execFile } from 'node:child_process';
+import { type ChildProcess, execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { promisify } from 'node:util';
 
 import {
@@ -15,6 +16,8 @@ export interface RealServer {
   /** `http://127.0.0.1:<port>` */
   url: string;
   databaseUrl: string;
+  /** Kills the server, and starts it again on the same port and database. */
+  restart(runWhileStopped: () => Promise<void>): Promise<void>;
   /** Stops the server and drops its database. */
   stop(): Promise<void>;
 }
@@ -49,17 +52,8 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
   const databaseUrl = getDatabaseUrl(databaseName);
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const api = spawnApi({ seed: false, ...options, port, databaseUrl, stdio: 'pipe' });
-
-  let output = '';
-  const appendOutput = (chunk: Buffer): void => {
-    output = (output + chunk.toString()).slice(-4000);
-  };
-  api.stdout?.on('data', appendOutput);
-  api.stderr?.on('data', appendOutput);
-
+  let api: ChildProcess;
   const killApi = (): boolean => api.kill();
-  process.once('exit', killApi);
 
   async function stop(): Promise<void> {
     process.off('exit', killApi);
@@ -67,10 +61,31 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
     await dropDatabase(databaseName);
   }
 
-  if (!(await waitUntilHealthy(api, url))) {
+  async function startApi(): Promise<void> {
+    api = spawnApi({ seed: false, ...options, port, databaseUrl, stdio: 'pipe' });
+    let output = '';
+    const appendOutput = (chunk: Buffer): void => {
+      output = (output + chunk.toString()).slice(-4000);
+    };
+    api.stdout?.on('data', appendOutput);
+    api.stderr?.on('data', appendOutput);
+    if (await waitUntilHealthy(api, url)) return;
     // The start-up output explains more than a failure to drop a database that was never created.
     await stop().catch(() => undefined);
     throw new Error(`The API did not start on port ${port}:\n${output}`);
   }
-  return { url, databaseUrl, stop };
+
+  async function restart(runWhileStopped: () => Promise<void>): Promise<void> {
+    api.kill('SIGKILL');
+    await once(api, 'exit');
+    try {
+      await runWhileStopped();
+    } finally {
+      await startApi();
+    }
+  }
+
+  process.once('exit', killApi);
+  await startApi();
+  return { url, databaseUrl, restart, stop };
 }

@@ -10,6 +10,7 @@ from pydantic import SecretStr
 
 from dev.databases import SERVER_DIRECTORY, get_database_url
 from dev.id_tokens import DevIdTokenVerifier
+from dev.simulated_time import SimulatedTimeMiddleware, get_simulated_time
 from salpat.app import create_app
 from salpat.core.settings import Settings
 
@@ -37,8 +38,12 @@ def create_dev_settings(database_url: str) -> Settings:
 
 def create_dev_app() -> FastAPI:
     app = create_app(
-        create_dev_settings(get_database_url()), DevIdTokenVerifier(), PrintingMailer()
+        create_dev_settings(get_database_url()),
+        DevIdTokenVerifier(),
+        PrintingMailer(),
+        get_simulated_time,
     )
+    app.add_middleware(SimulatedTimeMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,
