@@ -76,7 +76,10 @@ it("hides another clerk's closing on a shared phone, from the list and from a li
 
 it('pages in and opens a closing that only the server holds', async () => {
   const testOffice = createTestOffice();
-  const oldClosing = buildClosing({ clerkName: 'Old Clerk', createdAt: '2026-11-01T11:00:00.000Z' });
+  const oldClosing = buildClosing({
+    clerkName: 'Old Clerk',
+    createdAt: '2026-11-01T11:00:00.000Z',
+  });
   testOffice.api.setRoute('GET /closings', ({ query }) =>
     query.before === undefined
       ? { closings: [buildClosing()], nextCursor: createTestId() }
