@@ -13,7 +13,7 @@ test('field case 2: the admin sees two bills with one number, and opens one that
   await source.pushBills(sale, source.buildSale({ productId }, { billNo: sale.billNo }));
   const phone = await openPhone({ email: office.admin.email, route: '/attention' });
 
-  await phone.getButton(/Bill number repeated.*D09 used 0001 more than once/).click();
+  await phone.getButton(/Bill number repeated.*D09 used no. 0001 more than once/).click();
   await expect(phone.getButton(/Grass/)).toHaveCount(2);
   await phone.getButton(/Grass/).first().click();
 

@@ -8,7 +8,7 @@ export interface BillNumberParts {
   sequence: number;
 }
 
-const SEQUENCE_DIGIT_COUNT = 4;
+export const SEQUENCE_DIGIT_COUNT = 4;
 const BILL_NUMBER_PATTERN = /^([A-Z0-9]{4,8})-(D\d{2,})-(\d{8})-(\d{4,15})$/;
 
 /** Returns a number such as `BAGH-D07-20270110-0042`. */

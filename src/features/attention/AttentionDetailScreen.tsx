@@ -13,6 +13,7 @@ import {
   Column,
   Divider,
   IconCircle,
+  playHaptic,
   Row,
   Screen,
   ShortcutRow,
@@ -29,7 +30,6 @@ import {
 } from '@/services/api/attention-api';
 import { useOffice } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
-import { showToast } from '@/store/toast.store';
 
 import { CodeTimeline } from './CodeTimeline';
 import { describeItem, KIND_APPEARANCES } from './item-text';
@@ -108,7 +108,7 @@ function ReviewButton({ item }: { item: AttentionItem }): ReactElement {
 
   function handleReviewed({ status }: AttentionItem): void {
     if (status === 'open') return;
-    showToast({ tone: 'success', message: t('attention.review.done') });
+    playHaptic('save');
     goBack();
   }
 

@@ -1,11 +1,12 @@
 import type { IconName, Tone } from '@/design-system';
+import { SEQUENCE_DIGIT_COUNT } from '@/domain/bill-number';
 import { padDigits } from '@/domain/digits';
 import type { Formatter, Translator } from '@/i18n';
 import type { Schemas } from '@/services/api/api-client';
 import type { AttentionDetails } from '@/services/api/attention-api';
 import { convertToThousandths } from '@/services/api/wire-format';
 
-const SEQUENCE_DIGIT_COUNT = 4;
+const NO_BREAK_SPACE = '\u00a0';
 
 export const KIND_APPEARANCES: Record<AttentionDetails['kind'], { icon: IconName; tone: Tone }> = {
   oversold_chhapan: { icon: 'forest-outline', tone: 'danger' },
@@ -85,7 +86,7 @@ function describePrices(
   const priceTexts = prices.map((charged) =>
     t(`attention.prices.${charged.field}`, {
       name: formatName(charged),
-      price: formatMoneyCompact(charged.price),
+      price: formatMoneyCompact(charged.price).replace(' ', NO_BREAK_SPACE),
     }),
   );
   return {

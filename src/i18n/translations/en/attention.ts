@@ -50,13 +50,13 @@ export const attention = {
     clashing_numbers: {
       title_one: 'Bill number repeated',
       title_other: '{{count}} bill numbers repeated',
-      summary: 'Phone {{deviceShort}} used {{numbers}} more than once on {{date}}.',
+      summary: 'Phone {{deviceShort}} used no. {{numbers}} more than once on {{date}}.',
       advice: 'All these bills count in the totals. Void one only if it repeats the same sale.',
     },
     missing_numbers: {
       title_one: 'Bill number missing',
       title_other: '{{count}} bill numbers missing',
-      summary: 'Phone {{deviceShort}} has not sent {{numbers}} of {{date}}.',
+      summary: 'Phone {{deviceShort}} has not sent no. {{numbers}} from {{date}}.',
       advice:
         'Open Sync on that phone to see what is waiting. The bills on either side are shown below.',
     },
@@ -85,7 +85,6 @@ export const attention = {
   openChhapan: 'Chhapan {{markNo}}',
   review: {
     action: 'Mark as reviewed',
-    done: 'Marked as reviewed.',
     author: 'Reviewed by {{name}} on {{time}}.',
     worsened: 'Worse since the review',
   },

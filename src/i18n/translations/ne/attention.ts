@@ -84,7 +84,6 @@ export const attention: Translation<typeof english> = {
   openChhapan: 'छपान {{markNo}}',
   review: {
     action: 'जाँचिसकें',
-    done: 'जाँचिसकेको सूचीमा राखियो।',
     author: '{{name}} ले {{time}} मा जाँच्नुभयो।',
     worsened: 'जाँचेपछि झन् बढ्यो',
   },
