@@ -38,7 +38,7 @@ from salpat.sync.schemas import (
     PushStatus,
 )
 from salpat.sync.snapshots import SnapshotMerger
-from salpat.sync.storage import store_new_records, store_reprints
+from salpat.sync.storage import republish_voided_bills, store_new_records, store_reprints
 
 PUSH_RECORD_ADAPTER: TypeAdapter[PushRecord] = TypeAdapter(PushRecord)
 
@@ -79,6 +79,7 @@ def push_batch(
 
     store_new_records(session, admission, entities, upload)
     store_reprints(session, admission, stored_records)
+    republish_voided_bills(session, admission, now)
     new_records = [*merger.stored_edits, *admission.new_records.values()]
     chhapan_ids = collect_chhapan_ids(session, office, new_records)
     update_sold_volumes(session, office.id, chhapan_ids)

@@ -1,21 +1,24 @@
 """Writes what a push admitted, with one statement per table."""
 
 from collections.abc import Collection
+from datetime import datetime
 
 from sqlmodel import Session
 
 from salpat.bills.passes import create_pass
 from salpat.bills.schemas import Bill, BillVoid
 from salpat.bills.service import insert_bills, insert_voids
+from salpat.core.business_date import get_business_date
 from salpat.edits.schemas import EditBase
 from salpat.edits.service import EntitiesByKey, apply_edit, insert_edits
 from salpat.offices.revisions import allocate_revisions
-from salpat.records.bulk import insert_rows
+from salpat.records.bulk import insert_rows, load_by_ids
 from salpat.records.log import Upload, create_log_row
 from salpat.records.models import StoredRecord
 from salpat.scans.schemas import Scan
 from salpat.scans.service import insert_scans
 from salpat.sync.admission import Admission
+from salpat.sync.pull import PULL_WINDOW
 
 
 def store_new_records(
@@ -56,3 +59,25 @@ def store_reprints(
     for record, revision in zip(reprints, revisions, strict=True):
         record.document = admission.documents[record.id]
         record.revision = revision
+
+
+def republish_voided_bills(session: Session, admission: Admission, now: datetime) -> None:
+    """Return each voided bill that has left the pull window to it, beside its void.
+
+    The phone that made the bill has pruned it, and needs its amount for the next day closing.
+    """
+    office_id, first_date = admission.uploader.office_id, get_business_date(now) - PULL_WINDOW
+    dates_by_bill_id = {
+        record.bill_id: record.get_retention_date()
+        for record in admission.new_records.values()
+        if isinstance(record, BillVoid)
+    }
+    bills = [
+        bill
+        for bill in load_by_ids(session, StoredRecord, office_id, dates_by_bill_id)
+        if bill.retention_date and bill.retention_date < first_date <= dates_by_bill_id[bill.id]
+    ]
+    for bill, revision in zip(
+        bills, allocate_revisions(session, office_id, len(bills)), strict=True
+    ):
+        bill.retention_date, bill.revision = dates_by_bill_id[bill.id], revision

@@ -110,6 +110,20 @@ def test_a_void_from_a_wrong_clock_stays_as_long_as_its_bill(
     assert get_ids(admin_phone.pull_rows()["voids"]) == [void.id]
 
 
+def test_a_bill_older_than_the_window_is_pulled_again_with_its_void(
+    admin_phone: Phone, clerk_phone: Phone, catalog: Catalog, clock: FakeClock
+) -> None:
+    sale = clerk_phone.create_grass_sale(catalog)
+    clerk_phone.push_accepted(sale)
+    (pulled_sale,) = clerk_phone.pull_rows()["sales"]
+    clock.advance(timedelta(days=8))
+
+    admin_phone.push_accepted(admin_phone.create_void(sale))
+
+    rows = clerk_phone.pull_rows()
+    assert (rows["sales"], len(rows["voids"])) == ([pulled_sale], 1)
+
+
 def test_field_case_9_a_ticket_pushed_hours_late_is_in_the_next_pull(
     clerk_phone: Phone, guard_phone: Phone, catalog: Catalog, clock: FakeClock
 ) -> None:
