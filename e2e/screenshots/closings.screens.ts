@@ -30,7 +30,7 @@ defineScenario(
     await page.getByLabel(t('closings.fields.countedCash')).fill('5150');
     await capture('close-day');
     await closeButton.click();
-    await phone.getButton(t('closings.close.confirm')).last().click();
+    await phone.getButton(t('closings.close.confirm')).click();
     await phone.getText(t('closings.slip.title')).waitFor();
     await capture('closing');
 
@@ -55,7 +55,7 @@ defineScenario(
     await closeButton.click();
     await phone.getButton(t('closings.close.countAgain')).waitFor();
     await capture('close-day-confirmation');
-    await phone.getButton(t('closings.close.confirm')).last().click();
+    await phone.getButton(t('closings.close.confirm')).click();
     await phone.getText(t('closings.slip.receivedBy')).scrollIntoViewIfNeeded();
     await capture('closing-short');
     await phone.launch('/closings');

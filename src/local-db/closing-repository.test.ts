@@ -153,7 +153,7 @@ it('covers bills that were pruned before the first closing', async () => {
   });
 });
 
-it('counts a pruned bill once when it is fetched again, and then honours its void', async () => {
+it('counts a pruned bill once when it is fetched again, and then subtracts its void', async () => {
   const sale = saveSale();
   acceptBills(sale);
   await pruneDatabase(database, new Date(TEN_DAYS_LATER));

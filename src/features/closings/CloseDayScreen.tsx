@@ -1,55 +1,21 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
 
 import { ClockBanner } from '@/components/ClockBanner';
 import { FormAmountField, removeGrouping, useSchemaForm } from '@/components/form';
 import { goBack, useDiscardGuard } from '@/components/navigation';
-import { Button, Column, Row, Screen, StateView, Text } from '@/design-system';
-import { calculateExpectedCash, type CashCount, type ClosingSummary } from '@/domain/closings';
+import { Button, Screen, StateView } from '@/design-system';
+import type { ClosingSummary } from '@/domain/closings';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
 
-import { BalanceBadge } from './BalanceBadge';
 import { BillSummaryCard, LateVoidBanner } from './BillSummary';
-import {
-  cashCountSchema,
-  type CashCountValues,
-  createCashCountValues,
-  parseOpeningCash,
-} from './cash-count-form';
+import { cashCountSchema, createCashCountValues } from './cash-count-form';
 import { CountedCashFields } from './CountedCashFields';
+import { RunningBalance } from './RunningBalance';
 import { TakingsCard } from './TakingsCard';
 import { useCloseDay } from './use-close-day';
 import { useLocalClosings, useOpenSummary } from './use-closings';
-
-interface RunningBalanceProps {
-  control: Control<CashCountValues, unknown, CashCount>;
-  cashTotal: number;
-}
-
-/** Stays above the keyboard, so the clerk sees the difference while counting. */
-function RunningBalance({ control, cashTotal }: RunningBalanceProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
-  const values = useWatch({ control });
-  const openingCash = parseOpeningCash(values.openingCash ?? '') ?? 0;
-  const cashCount = cashCountSchema.safeParse(values).data;
-  const hasCounted = cashCount && (values.method === 'amount' || cashCount.countedCash > 0);
-  return (
-    <Row justify="space-between" gap="xs" wraps>
-      <Column gap="none" accessible>
-        <Text preset="caption" color="muted">
-          {t('closings.fields.expectedCash')}
-        </Text>
-        <Text preset="title" color="primary">
-          {formatMoney(calculateExpectedCash({ openingCash, cashTotal }))}
-        </Text>
-      </Column>
-      {hasCounted && <BalanceBadge figures={{ ...cashCount, cashTotal }} />}
-    </Row>
-  );
-}
 
 function CloseDayForm({ summary }: { summary: ClosingSummary }): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +53,6 @@ function CloseDayForm({ summary }: { summary: ClosingSummary }): ReactElement {
         control={control}
         name="openingCash"
         label={t('closings.fields.openingCash')}
-        hint={t('closings.close.openingCashHint')}
       />
       <CountedCashFields control={control} />
       <BillSummaryCard summary={summary} />

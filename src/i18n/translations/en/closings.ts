@@ -35,7 +35,7 @@ export const closings = {
   },
   close: {
     title: 'Close the day',
-    openingCashHint: 'What was in the drawer before the first bill.',
+    counted: 'Counted {{amount}}',
     method: 'How to count the cash',
     typeAmount: 'Type total',
     countNotes: 'Count notes',

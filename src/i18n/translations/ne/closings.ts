@@ -38,13 +38,13 @@ export const closings: Translation<typeof english> = {
   },
   close: {
     title: 'हिसाब बन्द गर्नुहोस्',
-    openingCashHint: 'पहिलो बिल काट्नुअघि भएको नगद।',
+    counted: 'गनेको {{amount}}',
     method: 'नगद गन्ने तरिका',
     typeAmount: 'जम्मा रकम',
     countNotes: 'नोट गनेर',
     confirmation:
       'नगद {{amount}} मा हिसाब बन्द हुन्छ। यो पछि सच्याउन मिल्दैन। नयाँ बिक्री अर्को हिसाबमा जान्छ।',
-    confirm: 'बन्द गर्नुहोस्',
+    confirm: 'हिसाब पक्का गर्नुहोस्',
     countAgain: 'फेरि गन्छु',
     wrongDate: 'हिसाब बन्द गर्नुअघि यो फोनको मिति मिलाउनुहोस्।',
     empty: {
