@@ -1,13 +1,13 @@
-import { formatBillNumber } from '@/domain/bill-number';
+import type { BillContext } from '@/domain/bill-context';
 import type { Bill, Sale, SaleLine, Ticket } from '@/domain/bills';
-import { getBusinessDate, MILLISECONDS_PER_DAY } from '@/domain/business-date';
+import { MILLISECONDS_PER_DAY } from '@/domain/business-date';
 import { encodeSale } from '@/services/api/wire-format';
 import { buildSale, buildSaleLine, buildScan, buildTicket, buildVoid } from '@test/factories';
 
 import type { ApiUser } from './api-user';
+import { createBillContext } from './bills';
 import { TIMBER_FIELDS } from './counter';
 import type { TestOffice } from './office';
-import { getBillOverrides } from './scanning';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
@@ -26,11 +26,11 @@ export class RecordSource {
   /** Neither bill is on the server until `pushBills`. */
   buildSale(line: Partial<SaleLine>, overrides: Partial<Sale> = {}): Sale {
     const lines = [buildSaleLine(line)];
-    return buildSale({ lines, printState: 'printed', ...overrides }, this.createBillContext());
+    return buildSale({ lines, printState: 'printed', ...overrides }, this.createNextContext());
   }
 
   buildTicket(typeId: string): Ticket {
-    return buildTicket({ typeId, printState: 'printed' }, this.createBillContext());
+    return buildTicket({ typeId, printState: 'printed' }, this.createNextContext());
   }
 
   pushBills(...bills: Bill[]): Promise<void> {
@@ -59,16 +59,9 @@ export class RecordSource {
     return new Date(+this.createdAt + minutesLater * MILLISECONDS_PER_MINUTE).toISOString();
   }
 
-  private createBillContext(): ReturnType<typeof getBillOverrides> {
-    const { office, createdAt: now } = this;
+  private createNextContext(): Partial<BillContext> {
     this.lastSequence += 1;
-    const billNo = formatBillNumber({
-      officeCode: office.code,
-      deviceShort: 'D09',
-      businessDate: getBusinessDate(now),
-      sequence: this.lastSequence,
-    });
-    return { ...getBillOverrides(office), clerkName: office.clerk1.name, now, billNo };
+    return createBillContext(this.office, this.createdAt, this.lastSequence);
   }
 }
 

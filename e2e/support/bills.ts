@@ -7,11 +7,15 @@ import { buildSale, buildSaleLine } from '@test/factories';
 
 import type { TestOffice } from './office';
 
-let sequence = 0;
+let lastSequence = 0;
 
-function createBillContext({ id, code, clerk1 }: TestOffice, now: Date): Partial<BillContext> {
+/** Makes the record builders issue a bill as `clerk1` on another phone, D09. */
+export function createBillContext(
+  { id, code, clerk1 }: TestOffice,
+  now: Date,
+  sequence = ++lastSequence,
+): Partial<BillContext> {
   const businessDate = getBusinessDate(now);
-  sequence += 1;
   return {
     officeId: id,
     officeCode: code,

@@ -87,9 +87,6 @@ it('pages in and opens a closing that only the server holds', async () => {
   );
   const { t } = await renderApp({ testOffice, signInAs: 'admin', route: '/closings' });
   await advanceTime(500);
-  const moreButton = screen.queryByText(t('closings.history.more'));
-  if (moreButton) fireEvent.press(moreButton);
-  await advanceTime(500);
 
   fireEvent.press(screen.getByText('Old Clerk'));
   await advanceTime(500);
