@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { StatusPill } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import { useOutboxCounts } from '@/store/database-hooks';
+import { useLastSyncAt, useOutboxCounts } from '@/store/database-hooks';
 import { useSyncStatus } from '@/store/time-hooks';
 
 type Appearance = Pick<ComponentProps<typeof StatusPill>, 'label' | 'tone' | 'icon'>;
@@ -13,6 +13,7 @@ export function SyncBadge({ surface = 'header' }: { surface?: 'header' | 'camera
   const { t } = useTranslation();
   const { pendingCount, conflictCount } = useOutboxCounts();
   const { isOnline, failure } = useSyncStatus();
+  const hasSynced = useLastSyncAt() !== undefined;
   const isOffline = !isOnline || failure === 'unreachable';
 
   function getAppearance(): Appearance {
@@ -28,6 +29,7 @@ export function SyncBadge({ surface = 'header' }: { surface?: 'header' | 'camera
     if (isOffline)
       return { label: t('home.badge.offline'), tone: surface, icon: 'cloud-off-outline' };
     if (failure) return { label: t('home.badge.failed'), tone: 'warning', icon: 'sync-alert' };
+    if (!hasSynced) return { label: t('home.badge.syncing'), tone: surface, icon: 'sync' };
     return { label: t('home.badge.synced'), tone: surface, icon: 'cloud-check-outline' };
   }
 

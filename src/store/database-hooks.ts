@@ -35,3 +35,12 @@ export function useOutboxCounts(): OutboxCounts {
 export function useOfficeProfile(): Office | undefined {
   return useDatabaseQuery(['office'], queryOfficeProfile);
 }
+
+function queryLastSyncAt(database: LocalDatabase): string | undefined {
+  return database.metadata.get('lastSyncAt');
+}
+
+/** Undefined until this phone's first complete sync. */
+export function useLastSyncAt(): string | undefined {
+  return useDatabaseQuery(['metadata'], queryLastSyncAt);
+}

@@ -6,7 +6,7 @@ import { Banner, Button, CardList, Screen, StateView } from '@/design-system';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import type { OutboxEntry } from '@/local-db/outbox-entry';
-import { useDatabaseQuery, useOutboxCounts } from '@/store/database-hooks';
+import { useDatabaseQuery, useLastSyncAt, useOutboxCounts } from '@/store/database-hooks';
 import { useOffice } from '@/store/office-context';
 import { useSyncStatus, useTimeValue } from '@/store/time-hooks';
 
@@ -21,10 +21,6 @@ function queryUnsentEntries(database: LocalDatabase): OutboxEntry[] {
   ];
 }
 
-function queryLastSyncAt(database: LocalDatabase): string | undefined {
-  return database.metadata.get('lastSyncAt');
-}
-
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatter();
@@ -32,7 +28,7 @@ export function SyncScreen(): ReactElement {
   const { isSyncing, isOnline, failure } = useSyncStatus();
   const { pendingCount, conflictCount } = useOutboxCounts();
   const entries = useDatabaseQuery(['outbox'], queryUnsentEntries);
-  const lastSyncAt = useDatabaseQuery(['metadata'], queryLastSyncAt);
+  const lastSyncAt = useLastSyncAt();
   const lastSyncText = useTimeValue((now) =>
     lastSyncAt
       ? t('sync.lastSync', { time: formatRelativeTime(lastSyncAt, now) })

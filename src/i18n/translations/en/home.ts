@@ -6,6 +6,7 @@ export const home = {
     conflicts: '{{count}} to check',
     offline: 'Offline',
     failed: 'Sync failed',
+    syncing: 'Syncing',
     synced: 'Synced',
   },
   crash: {

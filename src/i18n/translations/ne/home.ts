@@ -9,6 +9,7 @@ export const home: Translation<typeof english> = {
     conflicts: '{{count}} जाँच्नुपर्ने',
     offline: 'इन्टरनेट छैन',
     failed: 'सिंक भएन',
+    syncing: 'सिंक हुँदै',
     synced: 'पठाइयो',
   },
   crash: {
