@@ -78,6 +78,7 @@ test('acceptance 12: a ticket that the admin voided scans as INVALID and leaves 
   const code = await issueTicket(counter);
   const reader = await openPhone({ email: office.admin.email, route: '/reports' });
   await expect(reader.page.getByTestId('report-total')).toHaveText('Rs 100.00', LIVE_UPDATE);
+  await counter.getButton(counter.t('receipt.moreActions')).click();
   await counter.getButton(counter.t('receipt.voidBill')).click();
   await counter.page.getByRole('radio', { name: counter.t('bills.void.reasons.mistake') }).click();
   await counter.getButton(counter.t('bills.void.submit')).last().click();
