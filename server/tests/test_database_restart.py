@@ -51,8 +51,8 @@ class Cluster:
 
 def find_program_directory() -> Path:
     """Debian keeps the server programs off the PATH."""
-    candidates = [shutil.which("initdb"), *sorted(Path("/usr/lib/postgresql").glob("*/bin/initdb"))]
-    initdb_path = next(filter(None, candidates), None)
+    debian_paths = Path("/usr/lib/postgresql").glob("*/bin/initdb")
+    initdb_path = shutil.which("initdb") or next(debian_paths, None)
     if initdb_path is None:
         pytest.skip("initdb is not installed")
     return Path(initdb_path).resolve().parent

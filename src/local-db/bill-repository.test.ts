@@ -142,3 +142,11 @@ it('lists a bill once while it is both stored and in the outbox', () => {
 
   expect(database.bills.listByDate(TEST_DATE)).toHaveLength(1);
 });
+
+it('refuses a bill that it could not read back after a restart', () => {
+  const database = new LocalDatabase(new MemoryStore());
+
+  expect(() => database.outbox.save({ type: 'bill', data: buildSale({ total: NaN }) })).toThrow(
+    TypeError,
+  );
+});

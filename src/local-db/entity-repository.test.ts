@@ -55,3 +55,21 @@ it('stops applying an edit that the server rejected', () => {
 
   expect(database.products.get(product.id)?.unitPrice).toBe(5_000);
 });
+
+it('shows no product for a pending price change whose stored row is unreadable', () => {
+  const storage = new MemoryStore();
+  const product = buildProduct();
+  const { products } = new LocalDatabase(storage);
+  products.storeServerRow(product);
+  products.saveEdit(buildEdit('product', { entityId: product.id, changes: { unitPrice: 1 } }));
+  storage.set(`product/${product.id}`, '{');
+
+  expect(new LocalDatabase(storage.reopen()).products.list()).toEqual([]);
+});
+
+it('finds no entity for an empty id while an edit is pending', () => {
+  const { products } = new LocalDatabase(new MemoryStore());
+  products.saveEdit(buildCreationEdit('product', buildProduct()));
+
+  expect(products.get('')).toBeUndefined();
+});

@@ -20,12 +20,7 @@ export class EntityRepository<Type extends EntityType> {
     let entity = this.table.get(id);
     for (const edit of outbox.listRecords('edit', id)) {
       if (entity === undefined) {
-        entity = {
-          id,
-          revision: 0,
-          createdAt: edit.createdAt,
-          ...edit.changes,
-        } as EntityByType[Type];
+        entity = this.createEntity(edit);
       } else if (outbox.getSyncState(edit.id) !== 'conflict') {
         entity = { ...entity, ...edit.changes };
       }
@@ -52,7 +47,7 @@ export class EntityRepository<Type extends EntityType> {
     );
     if (changedFields.length === 0) return;
     const changes = Object.fromEntries(changedFields);
-    const data = { ...edit, entityType: this.entityType, changes } as Edit;
+    const data = { ...edit, entityType: this.entityType, changes };
     this.context.outbox.save({ type: 'edit', data });
   }
 
@@ -61,5 +56,11 @@ export class EntityRepository<Type extends EntityType> {
     if (row.revision <= (this.table.get(row.id)?.revision ?? -1)) return;
     this.table.put(row);
     this.context.changes.publish(this.entityType);
+  }
+
+  /** Returns undefined for a partial edit, whose stored row was discarded as unreadable. */
+  private createEntity({ entityId, createdAt, changes }: Edit): EntityByType[Type] | undefined {
+    const entity = { id: entityId, revision: 0, createdAt, ...changes };
+    return ENTITY_SHAPES[this.entityType](entity) ? (entity as EntityByType[Type]) : undefined;
   }
 }

@@ -81,7 +81,7 @@ export class Metadata {
       name,
       matchObject({ value: VALUE_SHAPES[name] }),
     )?.value;
-    return this.cachedValues[name] as MetadataValues[Name] | undefined;
+    return this.cachedValues[name];
   }
 
   set<Name extends keyof MetadataValues>(name: Name, value: MetadataValues[Name]): void {

@@ -29,8 +29,10 @@ export class MirroredTable<TableRow extends Row> {
     return this.store.listIds(this.partition);
   }
 
-  /** The first write is the commit point. */
+  /** The first write is the commit point. Refuses a row that `get` could not read back. */
   put(row: TableRow): void {
+    if (!this.hasShape(row))
+      throw new TypeError(`Row ${row.id} lacks the shape of ${this.partition}`);
     this.store.write(this.partition, row.id, row);
     attemptWrite(() => this.store.write(this.mirrorPartition, row.id, row));
   }

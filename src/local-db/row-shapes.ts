@@ -20,15 +20,34 @@ const NAME_FIELDS = { nameEn: isString, nameNe: isString };
 
 export const ENTITY_SHAPES: Record<EntityType, ShapeCheck> = {
   office: matchObject({ ...ENTITY_FIELDS, name: isString, code: isString }),
-  product: matchObject({ ...ENTITY_FIELDS, ...NAME_FIELDS, unit: isString, unitPrice: isInteger }),
-  ticketType: matchObject({ ...ENTITY_FIELDS, ...NAME_FIELDS, priceAdult: isInteger }),
-  customer: matchObject({ ...ENTITY_FIELDS, name: isString, phone: isOptionalString }),
+  product: matchObject({
+    ...ENTITY_FIELDS,
+    ...NAME_FIELDS,
+    kind: isString,
+    unit: isString,
+    unitPrice: isInteger,
+    active: isBoolean,
+  }),
+  ticketType: matchObject({
+    ...ENTITY_FIELDS,
+    ...NAME_FIELDS,
+    kind: isString,
+    priceAdult: isInteger,
+    maxParty: isInteger,
+    active: isBoolean,
+  }),
+  customer: matchObject({
+    ...ENTITY_FIELDS,
+    name: isString,
+    phone: isOptionalString,
+    memberOfCfug: isBoolean,
+  }),
   chhapan: matchObject({
     ...ENTITY_FIELDS,
     markNo: isString,
     species: isString,
     volumeCftThousandths: isInteger,
-    remainingCftThousandths: isInteger,
+    retiredAt: isOptionalString,
   }),
 };
 
