@@ -128,7 +128,6 @@ def upgrade() -> None:
         sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column("holder_name", sa.String(), nullable=True),
         sa.Column("code_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
     op.create_index("ix_bills_business_date", "bills", ["office_id", "business_date", "created_at"])
@@ -157,7 +156,6 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("author_uid", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
     op.create_index("ix_edits_entity", "edits", ["office_id", "entity_type", "entity_id"])
@@ -173,7 +171,6 @@ def upgrade() -> None:
         sa.Column("guard_name", sa.String(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
     op.create_index("ix_scans_business_date", "scans", ["office_id", "business_date"])
@@ -188,7 +185,6 @@ def upgrade() -> None:
         sa.Column("admin_uid", sa.Uuid(), nullable=False),
         sa.Column("admin_name", sa.String(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"]),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
     op.create_index("ix_voids_bill", "voids", ["office_id", "bill_id"])
@@ -210,7 +206,6 @@ def upgrade() -> None:
         sa.Column("unit_price", sa.Integer(), nullable=False),
         sa.Column("is_member_price", sa.Boolean(), nullable=False),
         sa.Column("chhapan_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(["bill_id", "office_id"], ["bills.id", "bills.office_id"]),
         sa.PrimaryKeyConstraint("bill_id", "office_id", "line_index"),
     )
     op.create_index("ix_sale_lines_business_date", "sale_lines", ["office_id", "business_date"])
@@ -242,7 +237,6 @@ def upgrade() -> None:
         sa.Column("price_foreigner", sa.Integer(), nullable=False),
         sa.Column("price_saarc", sa.Integer(), nullable=True),
         sa.Column("flat_fee", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(["bill_id", "office_id"], ["bills.id", "bills.office_id"]),
         sa.PrimaryKeyConstraint("bill_id", "office_id"),
     )
     op.create_index("ix_tickets_business_date", "tickets", ["office_id", "business_date"])

@@ -9,7 +9,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, ForeignKeyConstraint, Index, text
+from sqlalchemy import BigInteger, Column, Index, text
 from sqlmodel import Field, SQLModel
 
 from salpat.catalog.models import ProductKind, TicketKind, Unit
@@ -18,17 +18,12 @@ from salpat.records.models import (
     OfficeScoped,
     RecordType,
     create_quantity_column,
-    create_record_foreign_key,
 )
 
 
 class PaymentMethod(StrEnum):
     CASH = "cash"
     DIGITAL = "digital"
-
-
-def create_bill_foreign_key() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(["bill_id", "office_id"], ["bills.id", "bills.office_id"])
 
 
 def create_partial_index(name: str, column_name: str) -> Index:
@@ -47,7 +42,6 @@ class BillEntry(OfficeScoped, table=True):
 
     __tablename__ = "bills"
     __table_args__ = (
-        create_record_foreign_key(),
         Index("ix_bills_business_date", "office_id", "business_date", "created_at"),
         # Not unique: a printed bill stands even when its number clashes.
         Index("ix_bills_number", "office_id", "number_date", "device_short", "sequence"),
@@ -88,7 +82,6 @@ class BillItem(SQLModel):
 class SaleLineEntry(BillItem, table=True):
     __tablename__ = "sale_lines"
     __table_args__ = (
-        create_bill_foreign_key(),
         Index("ix_sale_lines_business_date", "office_id", "business_date"),
         create_partial_index("ix_sale_lines_chhapan", "chhapan_id"),
     )
@@ -106,10 +99,7 @@ class SaleLineEntry(BillItem, table=True):
 
 class TicketEntry(BillItem, table=True):
     __tablename__ = "tickets"
-    __table_args__ = (
-        create_bill_foreign_key(),
-        Index("ix_tickets_business_date", "office_id", "business_date"),
-    )
+    __table_args__ = (Index("ix_tickets_business_date", "office_id", "business_date"),)
 
     payment: PaymentMethod = Field(sa_column=create_payment_column())
     type_id: UUID
@@ -130,7 +120,7 @@ class VoidEntry(OfficeScoped, table=True):
     """A bill can have several voids, and a void can arrive before its bill."""
 
     __tablename__ = "voids"
-    __table_args__ = (create_record_foreign_key(), Index("ix_voids_bill", "office_id", "bill_id"))
+    __table_args__ = (Index("ix_voids_bill", "office_id", "bill_id"),)
 
     bill_id: UUID
     code_id: UUID | None

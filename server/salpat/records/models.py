@@ -2,6 +2,10 @@
 
 Each record is stored once as the JSON document that pulls return. Its feature also stores it in
 typed columns (`bills`, `sale_lines`, `scans`, ...), under the same key, for queries and reports.
+
+One transaction writes both, and neither is ever deleted. No foreign key joins them: until a table's
+statistics know an office, PostgreSQL checks such a key with an index on `office_id` alone, which
+makes a push or an import take quadratic time.
 """
 
 from datetime import date, datetime
@@ -9,7 +13,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Column, ForeignKeyConstraint, Index, Numeric, text
+from sqlalchemy import JSON, BigInteger, Column, Index, Numeric, text
 from sqlmodel import Field, SQLModel
 
 from salpat.core.database import create_enum_type
@@ -82,10 +86,6 @@ class StoredRecord(OfficeScoped, table=True):
     document: Document = Field(sa_type=JSON)
     # What guards receive in place of a bill.
     pass_document: Document | None = Field(sa_column=Column(JSON(none_as_null=True)))
-
-
-def create_record_foreign_key() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(["id", "office_id"], ["records.id", "records.office_id"])
 
 
 def create_quantity_column() -> Column[Any]:

@@ -6,7 +6,7 @@ from sqlalchemy import Column, Index
 from sqlmodel import Field
 
 from salpat.core.database import create_enum_type
-from salpat.records.models import OfficeScoped, create_record_foreign_key
+from salpat.records.models import OfficeScoped
 
 
 class ItemKind(StrEnum):
@@ -25,7 +25,6 @@ class ScanEntry(OfficeScoped, table=True):
 
     __tablename__ = "scans"
     __table_args__ = (
-        create_record_foreign_key(),
         Index("ix_scans_code", "office_id", "code_id"),
         Index("ix_scans_business_date", "office_id", "business_date"),
     )
