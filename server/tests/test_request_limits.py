@@ -1,11 +1,14 @@
 from collections.abc import Iterator
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from fastapi.testclient import TestClient
+from pydantic import TypeAdapter, ValidationError
 
 from dev.id_tokens import DevIdTokenVerifier
 from salpat.app import MAX_BODY_BYTES, create_app
+from salpat.core.schema import LongText
 from salpat.core.settings import Settings
 from tests.account_requests import (
     build_sign_in_body,
@@ -110,3 +113,15 @@ def test_an_unknown_path_or_method_gets_the_standard_error(client: TestClient) -
 
 def test_large_responses_are_gzipped(client: TestClient, clerk: SignedInStaff) -> None:
     assert client.get("/calendar", headers=clerk.headers).headers["Content-Encoding"] == "gzip"
+
+
+def test_oversized_text_is_refused_before_unicode_normalization(
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    normalize = Mock(return_value="")
+    monkeypatch.setattr("salpat.core.text.normalize", normalize)
+
+    with pytest.raises(ValidationError, match="at most 300"):
+        TypeAdapter(LongText).validate_python("\u0301" * 1000 + "\u0316" * 1000)
+
+    normalize.assert_not_called()

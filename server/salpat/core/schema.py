@@ -1,7 +1,5 @@
 """The base model and field types of request and response bodies."""
 
-import re
-import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -18,19 +16,11 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 from salpat.core import limits
+from salpat.core.text import UNSTORABLE_CHARACTERS, normalize_text
 
 # Wide enough for any wrong phone clock, and narrow enough that date arithmetic never overflows.
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
-
-# PostgreSQL stores neither NUL nor lone surrogates.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
-
-# The set that JavaScript's trim() removes, so that text the app accepts is accepted unchanged.
-WHITESPACE = (
-    "\t\n\v\f\r \u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a"
-    "\u2028\u2029\u202f\u205f\u3000\ufeff"
-)
 
 
 class ApiModel(BaseModel):
@@ -45,12 +35,12 @@ class ApiModel(BaseModel):
     )
 
 
-def normalize_text(value: object) -> object:
+def validate_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     if UNSTORABLE_CHARACTERS.search(value):
         raise ValueError("text must not contain NUL or lone surrogates")
-    return unicodedata.normalize("NFC", value).strip(WHITESPACE)
+    return normalize_text(value)
 
 
 def normalize_instant(instant: datetime) -> datetime:
@@ -74,15 +64,15 @@ Instant = Annotated[
 Name = Annotated[
     str,
     StringConstraints(min_length=1, max_length=limits.NAME_LENGTH),
-    BeforeValidator(normalize_text),
+    BeforeValidator(validate_text),
 ]
 LongText = Annotated[
     str,
     StringConstraints(min_length=1, max_length=limits.LONG_TEXT_LENGTH),
-    BeforeValidator(normalize_text),
+    BeforeValidator(validate_text),
 ]
 ShortText = Annotated[
     str,
     StringConstraints(min_length=1, max_length=limits.SHORT_TEXT_LENGTH),
-    BeforeValidator(normalize_text),
+    BeforeValidator(validate_text),
 ]

@@ -1,10 +1,10 @@
 """Turns a cell into a field's text, undoing what spreadsheet programs do to numbers."""
 
 import re
-import unicodedata
 from datetime import date, time, timedelta
 from decimal import Decimal
 
+from salpat.core.text import normalize_text
 from salpat.member_import.errors import ImportRowError
 from salpat.member_import.schemas import ImportRowCause, RegisterColumn
 
@@ -31,7 +31,7 @@ def format_cell(cell: object) -> str:
     if isinstance(cell, float) and cell.is_integer():
         return str(int(cell))
     text = INVISIBLE_PATTERN.sub("", CONTROL_PATTERN.sub(" ", str(cell)))
-    return " ".join(unicodedata.normalize("NFC", text).split())
+    return normalize_text(" ".join(text.split()))
 
 
 def normalize_key(text: str) -> str:

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import BeforeValidator, StrictBool, StringConstraints
 
 from salpat.core import limits
-from salpat.core.schema import ApiModel, Instant, normalize_text
+from salpat.core.schema import ApiModel, Instant, validate_text
 from salpat.staff.models import Role, StaffStatus
 
 # One bare address, with no character that has a meaning in a mail header. It is also the staff
@@ -16,7 +16,7 @@ EmailAddress = Annotated[
         max_length=limits.NAME_LENGTH,
         pattern=r"^[A-Za-z0-9_+'-]+(\.[A-Za-z0-9_+'-]+)*@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+$",
     ),
-    BeforeValidator(normalize_text),
+    BeforeValidator(validate_text),
 ]
 
 
