@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
+from pydantic import TypeAdapter
 from sqlmodel import Session
 
 from salpat.auth.identity import Identity, IdTokenClaims
@@ -12,6 +13,7 @@ from salpat.auth.models import UsedNonce
 from salpat.auth.nonces import NONCE_RETENTION, derive_nonce
 from salpat.auth.service import to_identity
 from salpat.core.errors import AuthenticationError
+from salpat.core.schema import Name
 from salpat.jobs import delete_expired_rows
 from salpat.offices.models import Office
 from salpat.staff.models import Staff
@@ -180,10 +182,22 @@ def test_an_unverified_address_is_refused() -> None:
 
 
 @pytest.mark.parametrize(
-    ("name", "expected"), [(" ", "ram@example.org"), ("R\x00am", "Ram"), ("र" * 200, "र" * 120)]
+    ("name", "expected"),
+    [
+        (" ", "ram@example.org"),
+        ("\ufeff", "ram@example.org"),
+        ("R\x00am", "Ram"),
+        ("र" * 200, "र" * 120),
+        ("र" * 119 + " र", "र" * 119),
+        # NFC writes U+095B as two code points.
+        ("\u095b" * 100, "\u091c\u093c" * 60),
+    ],
+    ids=lambda text: ascii(text[:3]),
 )
-def test_an_unusable_google_name_does_not_prevent_sign_in(name: str, expected: str) -> None:
-    assert to_identity(IdTokenClaims("1", "ram@example.org", True, name, "nonce")).name == expected
+def test_any_google_name_becomes_one_that_a_bill_may_carry(name: str, expected: str) -> None:
+    identity = to_identity(IdTokenClaims("1", "ram@example.org", True, name, "nonce"))
+
+    assert identity.name == TypeAdapter(Name).validate_python(identity.name) == expected
 
 
 def test_the_callback_page_is_static_and_allows_only_its_own_script(client: TestClient) -> None:

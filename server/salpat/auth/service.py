@@ -10,8 +10,8 @@ from salpat.auth.nonces import consume_nonce
 from salpat.auth.tokens import issue_account_token, issue_session_token
 from salpat.core import limits
 from salpat.core.errors import AuthenticationError, ErrorCode
-from salpat.core.schema import UNSTORABLE_CHARACTERS
 from salpat.core.settings import Settings
+from salpat.core.text import UNSTORABLE_CHARACTERS, normalize_text
 from salpat.offices.models import Office
 from salpat.offices.schemas import OfficeRow
 
@@ -22,8 +22,15 @@ def to_identity(claims: IdTokenClaims) -> Identity:
             ErrorCode.EMAIL_NOT_VERIFIED, "idToken has no verified e-mail address."
         )
     email = claims.email.lower()
-    name = UNSTORABLE_CHARACTERS.sub("", claims.name).strip() or email
-    return Identity(subject=claims.subject, email=email, name=name[: limits.NAME_LENGTH])
+    name = normalize_staff_name(claims.name) or normalize_staff_name(email)
+    return Identity(subject=claims.subject, email=email, name=name)
+
+
+def normalize_staff_name(text: str) -> str:
+    """Return a valid `Name` or the empty string. Phones copy it into each record that they push."""
+    # NFC can lengthen the text, and truncation can leave a trailing space.
+    name = normalize_text(UNSTORABLE_CHARACTERS.sub("", text)[: limits.NAME_LENGTH])
+    return normalize_text(name[: limits.NAME_LENGTH])
 
 
 def sign_in(
