@@ -28,6 +28,8 @@ DELIMITERS = ",;\t|"
 MAX_EXPANDED_BYTES = 32 * 1024**2
 # Parsing time follows the element count: this admits 20,000 rows of about 20 columns.
 MAX_XML_ELEMENT_COUNT = 1_000_000
+# A workbook stores a repeated string once, so its size does not bound the text of its cells.
+MAX_CHARACTER_COUNT = limits.IMPORT_FILE_BYTES
 MAX_SHEET_COUNT = 50
 MAX_ROW_NUMBER = 100_000
 # Leaves room for titles, repeated headers and totals. `register` applies the exact limit.
@@ -104,7 +106,14 @@ def read_workbook(content: bytes) -> list[Sheet]:
             rows = collect_rows(cell_rows, remaining_row_count)
             remaining_row_count -= len(rows)
             sheets.append(Sheet(worksheet.title, rows))
+    if count_characters(sheets) > MAX_CHARACTER_COUNT:
+        raise ImportFileError(ImportFileCause.TOO_LARGE)
     return sheets
+
+
+def count_characters(sheets: Iterable[Sheet]) -> int:
+    cells = (cell for sheet in sheets for row in sheet.rows for cell in row.cells)
+    return sum(len(cell) for cell in cells if isinstance(cell, str))
 
 
 def iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:

@@ -6,6 +6,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 from pydantic import TypeAdapter
+from xlsxwriter import Workbook
 
 from salpat.core import limits
 from salpat.edits.changes import CustomerChanges
@@ -48,6 +49,14 @@ def replace_in_sheet(old: bytes, new: bytes) -> bytes:
         for name in source.namelist():
             data = source.read(name)
             target.writestr(name, data.replace(old, new) if name == SHEET_PATH else data)
+    return output.getvalue()
+
+
+def encode_with_shared_string(text: str, row_count: int) -> bytes:
+    """Return a workbook that stores `text` once and refers to it from `row_count` rows."""
+    output = BytesIO()
+    with Workbook(output, {"in_memory": True}) as workbook:
+        workbook.add_worksheet().write_column("A1", ["Name", *[text] * row_count])
     return output.getvalue()
 
 
@@ -164,6 +173,7 @@ REFUSED_FILES = {
         "too_large",
     ),
     "many elements": (replace_in_sheet(b"</row>", b"<c/>" * 400_000 + b"</row>"), "too_large"),
+    "repeated long text": (encode_with_shared_string("a" * 30_000, 300), "too_large"),
     "distant row": (replace_in_sheet(b'<row r="3"', b'<row r="999999999"'), "too_many_rows"),
     "many rows": (
         encode_csv([HEADER, *generate_members(limits.IMPORT_ROW_COUNT + 1)]),
