@@ -8,7 +8,7 @@ from pydantic import ValidationError
 
 from salpat.app import MAX_BODY_BYTES, create_app
 from salpat.auth.google_verifier import GoogleIdTokenVerifier, create_caching_request
-from salpat.core.log_config import LOG_CONFIG
+from salpat.core.log_config import LOG_CONFIG, suppress_spreadsheet_warnings
 from salpat.core.mailer import SmtpMailer
 from salpat.core.settings import Settings
 
@@ -25,6 +25,7 @@ def load_settings() -> Settings:
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
+    suppress_spreadsheet_warnings()
     verifier = GoogleIdTokenVerifier(settings.google_client_id, create_caching_request())
     return create_app(settings, verifier, SmtpMailer(settings))
 

@@ -3,6 +3,7 @@
 import logging
 import re
 import traceback
+import warnings
 from types import TracebackType
 
 QUERY_STRING = re.compile(r"\?\S+")
@@ -26,6 +27,11 @@ class RedactingFormatter(logging.Formatter):
             lines.extend(traceback.format_tb(error.__traceback__))
             error = error.__cause__
         return "".join(lines).rstrip()
+
+
+def suppress_spreadsheet_warnings() -> None:
+    """openpyxl's warnings quote cell values, such as a phone number in a date-formatted cell."""
+    warnings.filterwarnings("ignore", module=r"openpyxl\.")
 
 
 LOG_CONFIG = {
