@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { FormStepper } from '@/components/form';
 import { Card, createStyles, Divider } from '@/design-system';
@@ -7,19 +8,23 @@ import { LIMITS } from '@/domain/limits';
 import { getTicketBands } from '@/domain/ticket';
 import { useFormatter, useTranslation } from '@/i18n';
 
-import type { TicketFormControl } from './ticket-form';
+import { parseTypedParty, type TicketFormControl } from './ticket-form';
 
 interface PartyCardProps {
   control: TicketFormControl;
   prices: TicketPrices;
-  /** Keeps the SAARC row if its price is removed while the form is open, so it can be cleared. */
-  hasSaarcVisitors: boolean;
 }
 
-export function PartyCard({ control, prices, hasSaarcVisitors }: PartyCardProps): ReactElement {
+export function PartyCard({ control, prices }: PartyCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoneyCompact } = useFormatter();
+  // Keeps the SAARC row if its price is removed while the form is open, so it can be cleared.
+  const hasSaarcVisitors = useWatch({
+    control,
+    name: 'party',
+    compute: (texts) => parseTypedParty(texts).saarc > 0,
+  });
   const saarc = prices.priceSaarc !== null || hasSaarcVisitors ? 1 : 0;
   const bands = getTicketBands(prices, { adults: 1, children: 1, saarc, foreigners: 1 });
 

@@ -5,36 +5,24 @@ import { ClockBanner } from '@/components/ClockBanner';
 import { FormTextField, useSchemaForm } from '@/components/form';
 import { goBack, useDiscardGuard } from '@/components/navigation';
 import { PaymentMethodChips } from '@/components/PaymentMethodChips';
-import {
-  Button,
-  Field,
-  KeyValueRow,
-  KindIcon,
-  playHaptic,
-  Screen,
-  TotalsCard,
-} from '@/design-system';
+import { KindIcon, playHaptic, Screen } from '@/design-system';
 import type { TicketType } from '@/domain/catalog';
-import { calculateTicketTotal, createTicket, getPartySize, validateParty } from '@/domain/ticket';
+import { createTicket, validateParty } from '@/domain/ticket';
 import { useIssueBill } from '@/features/receipt';
 import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/store/time-hooks';
 
 import { PartyCard } from './PartyCard';
-import {
-  createDefaultValues,
-  createTicketFormSchema,
-  parseTypedParty,
-  type TicketFormOutput,
-} from './ticket-form';
+import { IssueFooter, PartyTotalsCard } from './PartyTotals';
+import { createDefaultValues, createTicketFormSchema, type TicketFormOutput } from './ticket-form';
 import { VisitDateField } from './VisitDateField';
 
 export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatName } = useFormatter();
+  const { formatName } = useFormatter();
   const today = useToday();
   const issueBill = useIssueBill();
-  const { kind, maxParty, needsVehicle, flatFee } = ticketType;
+  const { kind, needsVehicle } = ticketType;
   const { control, handleSubmit, setValue, resetField, formState } = useSchemaForm(
     createTicketFormSchema(needsVehicle, today),
     createDefaultValues(today),
@@ -42,9 +30,6 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const payment = useWatch({ control, name: 'payment' });
-  const party = parseTypedParty(useWatch({ control, name: 'party' }));
-  const partyError = validateParty(party, ticketType);
-  const total = formatMoney(calculateTicketTotal(ticketType, party));
 
   function issueTicket(values: TicketFormOutput): void {
     if (validateParty(values.party, ticketType) !== null) return playHaptic('error');
@@ -59,8 +44,11 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
       onBack={goBack}
       actions={<KindIcon kind={kind} />}
       footer={
-        <>
-          {partyError && <Field error={t(`tickets.errors.${partyError}`, { maxParty })} />}
+        <IssueFooter
+          control={control}
+          ticketType={ticketType}
+          onIssue={() => void handleSubmit(issueTicket, () => playHaptic('error'))()}
+        >
           <PaymentMethodChips
             value={payment}
             onChange={(method) => {
@@ -68,13 +56,7 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
               if (method === 'cash') resetField('paymentReference');
             }}
           />
-          <Button
-            label={t('tickets.issueAndPrint')}
-            icon="printer-outline"
-            trailingText={total}
-            onPress={() => void handleSubmit(issueTicket, () => playHaptic('error'))()}
-          />
-        </>
+        </IssueFooter>
       }
     >
       <ClockBanner />
@@ -96,16 +78,8 @@ export function TicketForm({ ticketType }: { ticketType: TicketType }): ReactEle
         />
       )}
       <VisitDateField control={control} today={today} />
-      <PartyCard control={control} prices={ticketType} hasSaarcVisitors={party.saarc > 0} />
-      <TotalsCard
-        label={t('common.labels.total')}
-        caption={t('tickets.partySize', { size: getPartySize(party), maxParty })}
-        amount={total}
-      >
-        {flatFee ? (
-          <KeyValueRow label={t(`paper.ticket.flatFees.${kind}`)} value={formatMoney(flatFee)} />
-        ) : null}
-      </TotalsCard>
+      <PartyCard control={control} prices={ticketType} />
+      <PartyTotalsCard control={control} ticketType={ticketType} />
       {payment === 'digital' && (
         <FormTextField
           control={control}
