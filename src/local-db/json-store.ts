@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/services/services';
 
+import { KeyIndex } from './key-index';
 import { matchObject, type ShapeCheck } from './shape-check';
 
 const DAMAGE_PARTITION = 'damage';
@@ -26,16 +27,14 @@ export function attemptWrite(write: () => void): void {
  * so launch time does not depend on the size of the values.
  */
 export class JsonStore {
-  private readonly keysByPartition = new Map<string, Set<string>>();
+  private readonly keys: KeyIndex;
 
   constructor(private readonly storage: KeyValueStore) {
-    for (const key of storage.getAllKeys()) {
-      this.getKeys(key.slice(0, key.lastIndexOf('/'))).add(key);
-    }
+    this.keys = new KeyIndex(storage.getAllKeys());
   }
 
   has(partition: string, id: string): boolean {
-    return this.keysByPartition.get(partition)?.has(`${partition}/${id}`) ?? false;
+    return this.keys.getKeys(partition).has(`${partition}/${id}`);
   }
 
   /** An unreadable value reads as absent and stays in storage. */
@@ -53,7 +52,7 @@ export class JsonStore {
   /** As `readRow`, for the values whose JSON text contains `substring`. */
   readRows<Value>(partition: string, hasShape: ShapeCheck, substring = ''): Value[] {
     const values: Value[] = [];
-    for (const key of this.keysByPartition.get(partition) ?? []) {
+    for (const key of this.keys.getKeys(partition)) {
       const text = this.storage.getString(key);
       if (!text?.includes(substring)) continue;
       const value = parseObject<Value>(text, hasShape);
@@ -73,7 +72,7 @@ export class JsonStore {
   write(partition: string, id: string, value: object): void {
     const key = `${partition}/${id}`;
     writeObject(this.storage, key, value);
-    this.getKeys(partition).add(key);
+    this.keys.add(partition, key);
   }
 
   remove(partition: string, id: string): void {
@@ -83,18 +82,16 @@ export class JsonStore {
     } catch (error) {
       throw new StorageWriteError(key, error);
     }
-    const keys = this.getKeys(partition);
-    keys.delete(key);
-    if (keys.size === 0) this.keysByPartition.delete(partition);
+    this.keys.remove(partition, key);
   }
 
   listIds(partition: string): string[] {
-    const keys = this.keysByPartition.get(partition) ?? [];
+    const keys = this.keys.getKeys(partition);
     return Array.from(keys, (key) => key.slice(partition.length + 1));
   }
 
   listPartitions(): string[] {
-    return [...this.keysByPartition.keys()];
+    return this.keys.listPartitions();
   }
 
   flush(): Promise<void> {
@@ -106,15 +103,6 @@ export class JsonStore {
       this.write(DAMAGE_PARTITION, DAMAGE_MARKER_ID, {});
       this.remove(partition, id);
     });
-  }
-
-  private getKeys(partition: string): Set<string> {
-    let keys = this.keysByPartition.get(partition);
-    if (keys === undefined) {
-      keys = new Set();
-      this.keysByPartition.set(partition, keys);
-    }
-    return keys;
   }
 }
 

@@ -1,5 +1,6 @@
 import { getCodeValidityDate } from '@/domain/code-id';
 import { createPassFromBill, type Pass } from '@/domain/passes';
+import { getSignature } from '@/domain/qr-payload';
 
 import { DatedTable } from './dated-table';
 import type { RepositoryContext } from './repository-context';
@@ -8,6 +9,8 @@ import { isPass } from './row-shapes';
 /** Passes, partitioned by the validity date in their id, so a lookup is a single read. */
 export class PassRepository {
   readonly table: DatedTable<Pass>;
+  /** By validity date, the code ids by signature. A date is indexed at its first lookup. */
+  private readonly signatureIndexes = new Map<string, Map<string, string>>();
 
   constructor(private readonly context: RepositoryContext) {
     this.table = new DatedTable(context.store, 'pass', isPass);
@@ -28,15 +31,27 @@ export class PassRepository {
       if (code?.endsWith(suffix)) return createPassFromBill(bill) ?? undefined;
     }
     for (const date of this.table.listDates()) {
-      const passes = this.table.getPartition(date).listContaining(suffix);
-      const pass = passes.find(({ code }) => code.endsWith(suffix));
+      const codeId = this.getSignatureIndex(date).get(signature);
+      const pass = codeId === undefined ? undefined : this.table.getPartition(date).get(codeId);
       if (pass !== undefined) return pass;
     }
     return undefined;
   }
 
   store(pass: Pass): void {
-    this.table.getPartition(getCodeValidityDate(pass.id) ?? pass.validityDate).put(pass);
+    const date = getCodeValidityDate(pass.id) ?? pass.validityDate;
+    this.table.getPartition(date).put(pass);
+    this.signatureIndexes.get(date)?.set(getSignature(pass.code), pass.id);
     this.context.changes.publish('passes');
+  }
+
+  private getSignatureIndex(date: string): Map<string, string> {
+    let index = this.signatureIndexes.get(date);
+    if (index === undefined) {
+      const passes = this.table.getPartition(date).listContaining('');
+      index = new Map(passes.map(({ id, code }) => [getSignature(code), id]));
+      this.signatureIndexes.set(date, index);
+    }
+    return index;
   }
 }

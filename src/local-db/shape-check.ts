@@ -27,9 +27,13 @@ export function matchArray(check: ShapeCheck): ShapeCheck {
 }
 
 export function matchObject(fieldChecks: Record<string, ShapeCheck>): ShapeCheck {
-  const entries = Object.entries(fieldChecks);
-  return (value) =>
-    typeof value === 'object' &&
-    value !== null &&
-    entries.every((entry) => entry[1]((value as Record<string, unknown>)[entry[0]]));
+  const fields = Object.entries(fieldChecks).map(([name, check]) => ({ name, check }));
+  return (value) => {
+    if (typeof value !== 'object' || value === null) return false;
+    // An index loop: without a JIT, an iterator or a callback costs more than the checks do.
+    for (let index = 0, field = fields[0]; field !== undefined; field = fields[++index]) {
+      if (!field.check((value as Record<string, unknown>)[field.name])) return false;
+    }
+    return true;
+  };
 }

@@ -9,6 +9,7 @@ export class VoidRepository {
   private readonly table: RecordTable<Accepted<BillVoid>>;
   /** Accepted voids by bill id and by code id, built on first use. */
   private index: Map<string, Accepted<BillVoid>> | null = null;
+  private voidedBills: { version: number; ids: Set<string> } | null = null;
 
   constructor(private readonly context: RepositoryContext) {
     this.table = new RecordTable(context.store, 'void', isVoid);
@@ -36,6 +37,15 @@ export class VoidRepository {
 
   list(): BillVoid[] {
     return overlayRows<BillVoid>(this.table.list(), this.context.outbox.listRecords('void'));
+  }
+
+  /** Cached, because today's takings read it after every sale. */
+  getVoidedBillIds(): ReadonlySet<string> {
+    const version = this.context.changes.getVersion(['voids']);
+    if (this.voidedBills?.version !== version) {
+      this.voidedBills = { version, ids: new Set(this.list().map(({ billId }) => billId)) };
+    }
+    return this.voidedBills.ids;
   }
 
   storeAccepted(billVoid: Accepted<BillVoid>): void {

@@ -26,6 +26,5 @@ export function queryTakings(
   businessDate: string,
   filter: TakingsFilter,
 ): Takings {
-  const voidedBillIds = new Set(voids.list().map(({ billId }) => billId));
-  return bills.getDailyTakings(businessDate).calculateTakings(filter, voidedBillIds);
+  return bills.getDailyTakings(businessDate).calculateTakings(filter, voids.getVoidedBillIds());
 }
