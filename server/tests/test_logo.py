@@ -107,3 +107,15 @@ def test_a_photo_is_rotated_by_its_exif_data_and_loses_it() -> None:
     logo = convert_to_logo(encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif))
 
     assert (logo.size, logo.info) == ((20, 40), {})
+
+
+def test_a_photo_with_a_mistyped_exif_field_is_still_rotated() -> None:
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation], exif[ExifTags.Base.XResolution] = 6, 72.0
+    content = encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+    rational_resolution_field, text_resolution_field = b"\x01\x1a\x00\x05", b"\x01\x1a\x00\x02"
+    assert rational_resolution_field in content
+
+    logo = convert_to_logo(content.replace(rational_resolution_field, text_resolution_field))
+
+    assert logo.size == (20, 40)

@@ -1,5 +1,7 @@
 """Re-encodes an uploaded image as the small greyscale PNG that phones print."""
 
+import struct
+from contextlib import suppress
 from io import BytesIO
 from typing import BinaryIO
 
@@ -18,7 +20,9 @@ def encode_logo(upload: BinaryIO) -> bytes:
             # Only the header has been read so far.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            ImageOps.exif_transpose(image, in_place=True)
+            # Pillow rotates first and then rewrites the EXIF data, which fails on a mistyped field.
+            with suppress(struct.error, TypeError):
+                ImageOps.exif_transpose(image, in_place=True)
             logo = flatten_to_greyscale(image)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
