@@ -77,6 +77,15 @@ def test_text_from_users_stays_text(admin_phone: Phone, catalog: Catalog, text: 
         assert (cell.value, cell.data_type, cell.hyperlink) == (text, "s", None)
 
 
+@pytest.mark.parametrize("text", ["a\x01b", "a\ufffe\uffffb", "<r>\x01\uffff&</r>"], ids=ascii)
+def test_characters_that_xml_forbids_leave_the_workbook_readable(
+    admin_phone: Phone, catalog: Catalog, text: str
+) -> None:
+    admin_phone.push_accepted(admin_phone.create_ticket(catalog.jungle_pass, PARTY, lead_name=text))
+
+    assert download_workbook(admin_phone)["Bill register"]["F2"].value.startswith(text[0])
+
+
 def test_timber_opens_with_earlier_sales_deducted_and_ignores_voided_and_later_ones(
     admin_phone: Phone, catalog: Catalog, clock: FakeClock
 ) -> None:
