@@ -170,10 +170,8 @@ def upgrade() -> None:
         sa.Column("guard_uid", sa.Uuid(), nullable=False),
         sa.Column("guard_name", sa.String(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("business_date", sa.Date(), nullable=False),
         sa.PrimaryKeyConstraint("id", "office_id"),
     )
-    op.create_index("ix_scans_business_date", "scans", ["office_id", "business_date"])
     op.create_index("ix_scans_code", "scans", ["office_id", "code_id"])
     op.create_table(
         "voids",
@@ -292,7 +290,6 @@ def downgrade() -> None:
     op.drop_index("ix_voids_bill", table_name="voids")
     op.drop_table("voids")
     op.drop_index("ix_scans_code", table_name="scans")
-    op.drop_index("ix_scans_business_date", table_name="scans")
     op.drop_table("scans")
     op.drop_index("ix_edits_entity", table_name="edits")
     op.drop_table("edits")

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -24,10 +24,7 @@ class ScanEntry(OfficeScoped, table=True):
     """Of a code's `valid` scans, the first by `at`, then by `id`, stands; others are duplicates."""
 
     __tablename__ = "scans"
-    __table_args__ = (
-        Index("ix_scans_code", "office_id", "code_id"),
-        Index("ix_scans_business_date", "office_id", "business_date"),
-    )
+    __table_args__ = (Index("ix_scans_code", "office_id", "code_id"),)
 
     code_id: UUID | None
     item_kind: ItemKind | None = Field(sa_column=Column(create_enum_type(ItemKind)))
@@ -36,4 +33,3 @@ class ScanEntry(OfficeScoped, table=True):
     guard_uid: UUID
     guard_name: str
     at: datetime
-    business_date: date
