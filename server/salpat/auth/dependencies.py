@@ -1,19 +1,35 @@
 """The caller of a route. Each alias lists the roles it admits and refuses every other."""
 
 from collections.abc import Awaitable, Callable
+from datetime import timedelta
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from salpat.auth.access import load_active_staff, require_session_claims
-from salpat.auth.identity import Identity
+from salpat.auth.identity import Identity, IdTokenClaims, IdTokenVerifier
+from salpat.auth.schemas import GoogleSignIn
 from salpat.auth.tokens import SessionClaims, decode_token, renew_session_token
-from salpat.core.dependencies import NowDep, SessionDep, SettingsDep
+from salpat.core.database import open_session
+from salpat.core.dependencies import ContextDep, NowDep, SessionDep, SettingsDep
 from salpat.core.errors import AuthenticationError, ErrorCode, PermissionDeniedError
+from salpat.core.rate_limits import enforce_rate_limit
 from salpat.staff.models import Role, Staff
 
 bearer_scheme = HTTPBearer(auto_error=False)
+
+
+def verify_sign_in(
+    body: GoogleSignIn, request: Request, context: ContextDep, now: NowDep
+) -> IdTokenClaims:
+    """Runs before the route's session opens, so that waiting for Google delays no other route."""
+    key = f"sign-in:{request.client.host if request.client else 'unknown'}"
+    with open_session(context.engine) as session:
+        limit = context.settings.sign_ins_per_minute
+        enforce_rate_limit(session, key, limit, timedelta(minutes=1), now)
+    id_token_verifier: IdTokenVerifier = request.app.state.id_token_verifier
+    return id_token_verifier.verify_id_token(body.id_token)
 
 
 async def get_token_claims(
@@ -64,6 +80,7 @@ def require_roles(*roles: Role) -> Callable[[Staff], Awaitable[Staff]]:
     return check_role
 
 
+VerifiedIdTokenClaims = Annotated[IdTokenClaims, Depends(verify_sign_in)]
 AccountIdentity = Annotated[Identity, Depends(get_account_identity)]
 CallerIdentity = Annotated[Identity, Depends(get_caller_identity)]
 AnyStaff = Annotated[Staff, Depends(require_roles(Role.ADMIN, Role.CLERK, Role.GUARD))]

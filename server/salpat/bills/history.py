@@ -1,31 +1,16 @@
 """Pages through an office's bills, newest first, including those that phones have pruned."""
 
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import ColumnElement, tuple_
 from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import Session, col, select
 
 from salpat.bills.models import BillEntry, SaleLineEntry, VoidEntry
-from salpat.bills.schemas import BillHistory, SaleRow, TicketRow, VoidRow
-from salpat.core.schema import ApiModel
+from salpat.bills.schemas import BillHistory, HistoryQuery, SaleRow, TicketRow, VoidRow
 from salpat.records.bulk import is_any_of, load_by_ids
 from salpat.records.models import Document, RecordType, StoredRecord
-
-DEFAULT_PAGE_SIZE = 50
-MAX_PAGE_SIZE = 500
-
-
-class HistoryQuery(ApiModel):
-    customer_id: UUID | None = None
-    chhapan_id: UUID | None = None
-    business_date: Annotated[date | None, Field(alias="date")] = None
-    bill_id: UUID | None = None
-    before: Annotated[UUID | None, Field(description="The previous page's nextCursor.")] = None
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 def get_bill_history(session: Session, office_id: UUID, query: HistoryQuery) -> BillHistory:

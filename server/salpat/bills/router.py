@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from salpat.auth.dependencies import ClerkOrAdmin
-from salpat.bills.history import HistoryQuery, get_bill_history
-from salpat.bills.schemas import BillHistory
+from salpat.bills.history import get_bill_history
+from salpat.bills.schemas import BillHistory, HistoryQuery
 from salpat.core.dependencies import SessionDep
 
 router = APIRouter(prefix="/bills", tags=["bills"])

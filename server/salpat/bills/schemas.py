@@ -28,6 +28,9 @@ from salpat.records.schemas import (
 )
 from salpat.records.values import Amount, PersonCount, Price, Quantity
 
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 500
+
 BillNo = Annotated[str, AfterValidator(validate_bill_number)]
 BikramSambatDate = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}$")]
 QrPayload = Annotated[str, StringConstraints(pattern=r"^[!-~]*$", max_length=limits.NAME_LENGTH)]
@@ -174,6 +177,15 @@ class TicketRow(AcceptedRow, Ticket):
 
 class VoidRow(AcceptedRow, BillVoid):
     pass
+
+
+class HistoryQuery(ApiModel):
+    customer_id: UUID | None = None
+    chhapan_id: UUID | None = None
+    business_date: Annotated[date | None, Field(alias="date")] = None
+    bill_id: UUID | None = None
+    before: Annotated[UUID | None, Field(description="The previous page's nextCursor.")] = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 class BillHistory(ApiModel):

@@ -1,25 +1,12 @@
 """Pages through closings, latest date first, including those that phones have pruned."""
 
-from typing import Annotated
-from uuid import UUID
-
-from pydantic import Field
 from sqlalchemy import tuple_
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, select
 
-from salpat.closings.schemas import ClosingHistory
-from salpat.core.schema import ApiModel
+from salpat.closings.schemas import ClosingHistory, ClosingQuery
 from salpat.records.models import RecordType, StoredRecord
 from salpat.staff.models import Role, Staff
-
-DEFAULT_PAGE_SIZE = 50
-MAX_PAGE_SIZE = 200
-
-
-class ClosingQuery(ApiModel):
-    before: Annotated[UUID | None, Field(description="The previous page's nextCursor.")] = None
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 def get_closing_history(session: Session, staff: Staff, query: ClosingQuery) -> ClosingHistory:

@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from salpat.auth.dependencies import ClerkOrAdmin
-from salpat.closings.history import ClosingQuery, get_closing_history
-from salpat.closings.schemas import ClosingHistory
+from salpat.closings.history import get_closing_history
+from salpat.closings.schemas import ClosingHistory, ClosingQuery
 from salpat.core.dependencies import SessionDep
 
 router = APIRouter(prefix="/closings", tags=["closings"])

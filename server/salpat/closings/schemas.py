@@ -13,6 +13,8 @@ from salpat.records.models import RecordType
 from salpat.records.schemas import AcceptedRow, Record, calculate_retention_date
 from salpat.records.values import Amount, Count
 
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
 MAX_DENOMINATION_COUNT = 20
 
 
@@ -50,6 +52,11 @@ class Closing(Record):
 
 class ClosingRow(AcceptedRow, Closing):
     pass
+
+
+class ClosingQuery(ApiModel):
+    before: Annotated[UUID | None, Field(description="The previous page's nextCursor.")] = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 class ClosingHistory(ApiModel):

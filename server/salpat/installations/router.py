@@ -8,7 +8,6 @@ from salpat.installations.schemas import (
     InstallationRegistration,
     InstallationSummary,
 )
-from salpat.offices.models import Office
 
 router = APIRouter(prefix="/installations", tags=["installations"])
 
@@ -17,11 +16,7 @@ router = APIRouter(prefix="/installations", tags=["installations"])
 def register_installation(
     body: InstallationCreate, staff: AnyStaff, session: SessionDep, now: NowDep
 ) -> InstallationRegistration:
-    installation = service.register_installation(
-        session, staff, body.installation_id, now, body.previous_device_short
-    )
-    epoch = session.get_one(Office, staff.office_id).sync_epoch
-    return InstallationRegistration(device_short=installation.device_short, epoch=epoch)
+    return service.create_registration(session, staff, body, now)
 
 
 @router.get("")

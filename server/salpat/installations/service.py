@@ -6,10 +6,24 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from salpat.installations.models import Installation, InstallationSignIn
-from salpat.installations.schemas import InstallationSummary
+from salpat.installations.schemas import (
+    InstallationCreate,
+    InstallationRegistration,
+    InstallationSummary,
+)
 from salpat.offices.models import Office
 from salpat.offices.revisions import lock_office
 from salpat.staff.models import Staff
+
+
+def create_registration(
+    session: Session, staff: Staff, fields: InstallationCreate, now: datetime
+) -> InstallationRegistration:
+    installation = register_installation(
+        session, staff, fields.installation_id, now, fields.previous_device_short
+    )
+    epoch = session.get_one(Office, staff.office_id).sync_epoch
+    return InstallationRegistration(device_short=installation.device_short, epoch=epoch)
 
 
 def register_installation(
