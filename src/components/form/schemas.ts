@@ -10,8 +10,6 @@ import { getTextLength, normalizeText } from '@/domain/text';
 
 import { createValidationMessage } from './validation-message';
 
-const MAX_EMAIL_LENGTH = 254;
-
 type FieldSchema<Output> = z.ZodMiniType<Output, string>;
 type FieldResult<Output> = { value: Output } | { message: string };
 type FieldParser<Output> = (text: string) => FieldResult<Output>;
@@ -111,7 +109,7 @@ export function createCountSchema({
 /** Outputs the address in lower case. */
 export function createEmailSchema(): FieldSchema<string> {
   return createFieldSchema((text) => {
-    const result = parseTextField(text.toLowerCase(), MAX_EMAIL_LENGTH);
+    const result = parseTextField(text.toLowerCase(), LIMITS.nameLength);
     if ('message' in result || z.regexes.email.test(result.value)) return result;
     return { message: createValidationMessage('validation.email') };
   });
