@@ -1,12 +1,12 @@
 """Generates a week of the example office's records, in dependency order."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from random import Random
 
 from dev import example_data
+from dev.fake_clock import FakeClock
 from dev.records import EditT, RecordFactory, SaleItem
 from salpat.bills.models import PaymentMethod
 from salpat.bills.schemas import Bill, Party, Sale, Ticket
@@ -36,20 +36,12 @@ TIMBER_SALES = [
 CHHAPAN_VOLUMES = {"A-12": "120", "A-14": "40", "A-15": "86.5", "B-09": "10", "B-17": "10"}
 
 
-@dataclass
-class AdjustableClock:
-    now: datetime
-
-    def __call__(self) -> datetime:
-        return self.now
-
-
 class ExampleWeek:
     """Moves `clock`, which all factories share, through the week before its initial value."""
 
     def __init__(
         self,
-        clock: AdjustableClock,
+        clock: FakeClock,
         admin: RecordFactory,
         clerks: list[RecordFactory],
         guard: RecordFactory,

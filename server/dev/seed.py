@@ -5,7 +5,8 @@ from uuid import uuid4
 
 from sqlmodel import Session
 
-from dev.example_week import AdjustableClock, ExampleWeek
+from dev.example_week import ExampleWeek
+from dev.fake_clock import FakeClock
 from dev.id_tokens import get_dev_subject
 from dev.records import RecordFactory, serialize_record
 from salpat.core.clock import Clock
@@ -27,7 +28,7 @@ def seed_example_office(session: Session, now: datetime) -> Office:
     session.add(office)
     session.flush()
 
-    clock = AdjustableClock(now)
+    clock = FakeClock(now)
     admin = add_staff(session, office, clock, "admin@example.com", "Kamala Gurung", Role.ADMIN)
     clerks = [
         add_staff(session, office, clock, "clerk1@example.com", "Bishnu Mahato", Role.CLERK),

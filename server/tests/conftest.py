@@ -10,13 +10,14 @@ from sqlalchemy import Engine
 from sqlmodel import Session
 
 from dev.databases import create_temporary_database
+from dev.fake_clock import FakeClock
 from dev.id_tokens import DevIdTokenVerifier
 from salpat.app import create_app
 from salpat.core.database import create_database_engine, open_session
 from salpat.core.settings import Settings
 from salpat.offices.models import Office
 from salpat.staff.models import Role
-from tests.support import START_TIME, AccountFactory, FakeClock, FakeMailer, SignedInStaff
+from tests.support import START_TIME, AccountFactory, FakeMailer, SignedInStaff
 
 
 @pytest.fixture(scope="session")
@@ -48,7 +49,7 @@ def session(engine: Engine) -> Iterator[Session]:
 
 @pytest.fixture(scope="session")
 def clock() -> FakeClock:
-    return FakeClock()
+    return FakeClock(START_TIME)
 
 
 @pytest.fixture(autouse=True)

@@ -1,15 +1,25 @@
 """Helpers for tests that start a server process of their own."""
 
+import os
 import socket
 import subprocess
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
-from typing import IO
+from typing import IO, NoReturn
+
+import pytest
 
 from dev.databases import SERVER_DIRECTORY
 
 WAIT_TIMEOUT_SECONDS = 60
+
+
+def skip_outside_ci(reason: str) -> NoReturn:
+    """CI installs every program that the tests need, so a missing one is a failure there."""
+    if os.environ.get("CI"):
+        pytest.fail(reason)
+    pytest.skip(reason)
 
 
 def find_free_port() -> int:

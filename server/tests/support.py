@@ -2,13 +2,14 @@
 
 import secrets
 from dataclasses import dataclass, field
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from email.message import EmailMessage
 from pathlib import Path
 from uuid import UUID, uuid4
 
 from sqlalchemy import Engine
 
+from dev.fake_clock import FakeClock
 from dev.id_tokens import get_dev_subject
 from salpat.auth.tokens import issue_session_token
 from salpat.core.database import open_session
@@ -21,17 +22,6 @@ from salpat.staff.models import Role, Staff
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
 VECTOR_DIRECTORY = REPOSITORY_DIRECTORY / "test" / "vectors"
 START_TIME = datetime(2027, 1, 10, 5, 0, tzinfo=UTC)
-
-
-@dataclass
-class FakeClock:
-    now: datetime = START_TIME
-
-    def __call__(self) -> datetime:
-        return self.now
-
-    def advance(self, duration: timedelta) -> None:
-        self.now += duration
 
 
 @dataclass

@@ -1,4 +1,4 @@
-"""Restarts a PostgreSQL cluster that the test creates. Skipped without the server programs."""
+"""Restarts a PostgreSQL cluster that the test creates."""
 
 import os
 import pwd
@@ -14,13 +14,15 @@ from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from dev.databases import prepare_database
+from dev.fake_clock import FakeClock
 from dev.id_tokens import DevIdTokenVerifier
 from salpat.app import create_app
 from salpat.core.database import create_database_engine
 from salpat.core.settings import Settings
 from salpat.staff.models import Role
 from tests.account_requests import get_error
-from tests.support import AccountFactory, FakeClock, FakeMailer, generate_email
+from tests.processes import skip_outside_ci
+from tests.support import AccountFactory, FakeMailer, generate_email
 
 # PostgreSQL refuses to run as root.
 CLUSTER_USER = "nobody" if os.geteuid() == 0 else None
@@ -54,7 +56,7 @@ def find_program_directory() -> Path:
     debian_paths = Path("/usr/lib/postgresql").glob("*/bin/initdb")
     initdb_path = shutil.which("initdb") or next(debian_paths, None)
     if initdb_path is None:
-        pytest.skip("initdb is not installed")
+        skip_outside_ci("initdb is not installed")
     return Path(initdb_path).resolve().parent
 
 

@@ -8,7 +8,7 @@ from salpat.installations.service import get_signed_in_staff_uids, record_sync
 from tests.support import START_TIME, SignedInStaff
 
 
-def register(client: TestClient, caller: SignedInStaff, installation_id: UUID) -> str:
+def register_installation(client: TestClient, caller: SignedInStaff, installation_id: UUID) -> str:
     body = {"installationId": str(installation_id)}
     return str(
         client.post("/installations", json=body, headers=caller.headers).json()["deviceShort"]
@@ -20,14 +20,19 @@ def test_registering_again_keeps_the_device_number(
 ) -> None:
     installation_id = uuid4()
 
-    assert [register(client, clerk, installation_id) for _ in range(2)] == ["D02", "D02"]
+    assert [register_installation(client, clerk, installation_id) for _ in range(2)] == [
+        "D02",
+        "D02",
+    ]
 
 
 def test_concurrent_registrations_get_distinct_numbers(
     client: TestClient, clerk: SignedInStaff
 ) -> None:
     with ThreadPoolExecutor(60) as executor:
-        numbers = set(executor.map(lambda _: register(client, clerk, uuid4()), range(99)))
+        numbers = set(
+            executor.map(lambda _: register_installation(client, clerk, uuid4()), range(99))
+        )
 
     assert numbers == {f"D{number:02d}" for number in range(2, 101)}
 
@@ -35,7 +40,7 @@ def test_concurrent_registrations_get_distinct_numbers(
 def test_a_shared_phone_records_each_staff_member(
     client: TestClient, session: Session, clerk: SignedInStaff, guard: SignedInStaff
 ) -> None:
-    assert register(client, guard, clerk.installation_id) == clerk.device_short
+    assert register_installation(client, guard, clerk.installation_id) == clerk.device_short
     staff_uids = get_signed_in_staff_uids(session, clerk.office_id, clerk.installation_id)
     assert staff_uids == {clerk.uid, guard.uid}
 

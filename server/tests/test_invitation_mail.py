@@ -13,6 +13,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import delete
 from sqlmodel import Session, select
 
+from dev.fake_clock import FakeClock
 from dev.id_tokens import DevIdTokenVerifier
 from salpat.app import create_app
 from salpat.core.dependencies import AppContext
@@ -24,8 +25,14 @@ from salpat.invitations.outbox import MAX_ATTEMPT_COUNT
 from salpat.jobs import send_queued_mail
 from salpat.offices.models import Office
 from tests.account_requests import invite_staff, update_staff
-from tests.processes import WAIT_TIMEOUT_SECONDS, find_free_port, run_server_process, wait_until
-from tests.support import FakeClock, FakeMailer, SignedInStaff, generate_email
+from tests.processes import (
+    WAIT_TIMEOUT_SECONDS,
+    find_free_port,
+    run_server_process,
+    skip_outside_ci,
+    wait_until,
+)
+from tests.support import FakeMailer, SignedInStaff, generate_email
 
 
 @pytest.fixture(autouse=True)
@@ -124,7 +131,7 @@ def mailpit_ports(tmp_path: Path) -> Iterator[tuple[int, int]]:
     """The SMTP and HTTP ports of a real mail server."""
     executable = shutil.which("mailpit")
     if executable is None:
-        pytest.skip("mailpit is not on PATH")
+        skip_outside_ci("mailpit is not on PATH")
     smtp_port, http_port = find_free_port(), find_free_port()
     command = [
         executable,

@@ -6,6 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import TypeAdapter, ValidationError
 
+from dev.fake_clock import FakeClock
 from dev.id_tokens import DevIdTokenVerifier
 from salpat.app import MAX_BODY_BYTES, create_app
 from salpat.core.schema import LongText
@@ -16,7 +17,7 @@ from tests.account_requests import (
     get_error,
     invite_staff,
 )
-from tests.support import FakeClock, FakeMailer, SignedInStaff, generate_email, generate_office_code
+from tests.support import FakeMailer, SignedInStaff, generate_email, generate_office_code
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from pydantic import TypeAdapter
 from sqlmodel import Session
 
+from dev.fake_clock import FakeClock
 from salpat.auth.identity import Identity, IdTokenClaims
 from salpat.auth.memberships import list_memberships
 from salpat.auth.models import UsedNonce
@@ -25,7 +26,7 @@ from tests.account_requests import (
     sign_in,
     update_staff,
 )
-from tests.support import FakeClock, SignedInStaff, create_auth_headers, generate_email
+from tests.support import SignedInStaff, create_auth_headers, generate_email
 
 
 def test_a_new_account_has_no_membership_or_session(client: TestClient) -> None:

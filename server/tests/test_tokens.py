@@ -6,11 +6,12 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
+from dev.fake_clock import FakeClock
 from salpat.auth.access import require_session_claims
 from salpat.auth.tokens import decode_token, issue_session_token, renew_session_token
 from salpat.core.settings import Settings
 from tests.account_requests import create_account_headers, get_error
-from tests.support import START_TIME, FakeClock, SignedInStaff, create_auth_headers
+from tests.support import START_TIME, SignedInStaff, create_auth_headers
 
 INVALID_TOKEN = (401, "invalid_token")
 

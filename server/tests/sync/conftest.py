@@ -5,15 +5,16 @@ from fastapi.testclient import TestClient
 from sqlmodel import Session
 
 from dev import example_data
+from dev.fake_clock import FakeClock
 from salpat.edits.schemas import ChhapanEdit, CustomerEdit, ProductEdit, TicketTypeEdit
 from salpat.offices.models import Office
-from tests.support import FakeClock, SignedInStaff
+from tests.support import SignedInStaff
 from tests.sync.phone import Catalog, CreatePhone, Phone
 
 
 @pytest.fixture
 def create_phone(client: TestClient, session: Session, clock: FakeClock) -> CreatePhone:
-    def create(member: SignedInStaff) -> Phone:
+    def create_member_phone(member: SignedInStaff) -> Phone:
         office = session.get_one(Office, member.office_id)
         session.close()
         return Phone(
@@ -26,7 +27,7 @@ def create_phone(client: TestClient, session: Session, clock: FakeClock) -> Crea
             token=member.token,
         )
 
-    return create
+    return create_member_phone
 
 
 @pytest.fixture

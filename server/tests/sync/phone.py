@@ -109,7 +109,7 @@ def get_ids(rows: list[Document]) -> list[UUID]:
     return [UUID(row["id"]) for row in rows]
 
 
-def update_staff(session: Session, staff: Staff, **fields: object) -> None:
+def update_staff_row(session: Session, staff: Staff, **fields: object) -> None:
     revision = allocate_revision(session, staff.office_id)
     session.get_one(Staff, staff.uid).sqlmodel_update({**fields, "revision": revision})
     session.commit()

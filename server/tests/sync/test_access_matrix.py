@@ -20,7 +20,7 @@ from salpat.staff.models import Role
 from tests.account_requests import build_sign_in_body, create_account_headers, sign_in
 from tests.member_import.files import HEADER, MEMBERS, encode_csv
 from tests.support import AccountFactory, generate_email, generate_office_code
-from tests.sync.phone import Catalog, CreatePhone, Phone, create_all_record_types, update_staff
+from tests.sync.phone import Catalog, CreatePhone, Phone, create_all_record_types, update_staff_row
 from tests.test_logo import RED_IMAGE
 
 
@@ -149,7 +149,7 @@ def phones(
     other_office_phone: Phone,
 ) -> dict[Caller, Phone]:
     deactivated_phone = create_phone(accounts.create_staff(admin_phone.office, Role.ADMIN))
-    update_staff(session, deactivated_phone.staff, active=False)
+    update_staff_row(session, deactivated_phone.staff, active=False)
     account_token = sign_in(admin_phone.client, admin_phone.staff.email)["accountToken"]
     return {
         Caller.NO_TOKEN: replace(admin_phone, token=""),

@@ -6,9 +6,9 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from dev.fake_clock import FakeClock
 from dev.records import serialize_record
 from salpat.attention.code_check import UPLOAD_GRACE_PERIOD
-from tests.support import FakeClock
 from tests.sync.phone import Catalog, Phone, create_all_record_types, get_ids
 from tests.sync.read_requests import download_workbook, fetch_json
 

@@ -5,12 +5,13 @@ from itertools import permutations
 import pytest
 
 from dev import example_data
+from dev.fake_clock import FakeClock
 from dev.records import SaleItem
 from salpat.bills.schemas import Party, Sale
 from salpat.edits.schemas import ChhapanEdit, CustomerEdit, ProductEdit, TicketTypeEdit
 from salpat.records.models import Document
 from salpat.staff.models import Role
-from tests.support import AccountFactory, FakeClock
+from tests.support import AccountFactory
 from tests.sync.phone import PARTY, Catalog, CreatePhone, Phone, override_fields
 
 TEN_MINUTES = timedelta(minutes=10)

@@ -3,15 +3,10 @@ from decimal import Decimal
 
 import pytest
 
+from dev.fake_clock import FakeClock
 from dev.records import SaleItem
-from salpat.records.models import Document
-from tests.support import FakeClock
 from tests.sync.phone import Catalog, Phone, get_ids
-
-
-def get_history(phone: Phone, **filters: object) -> Document:
-    params = {name: str(value) for name, value in filters.items()}
-    return dict(phone.client.get("/bills", params=params, headers=phone.headers).json())
+from tests.sync.read_requests import fetch_json
 
 
 def test_pages_through_old_bills_newest_first(
@@ -23,8 +18,8 @@ def test_pages_through_old_bills_newest_first(
         clock.advance(timedelta(days=10))
     clerk_phone.push_accepted(*sales)
 
-    first_page = get_history(clerk_phone, limit=3)
-    second_page = get_history(clerk_phone, limit=3, before=first_page["nextCursor"])
+    first_page = fetch_json(clerk_phone, "/bills", limit=3)
+    second_page = fetch_json(clerk_phone, "/bills", limit=3, before=first_page["nextCursor"])
 
     sales.sort(key=lambda sale: (sale.created_at, sale.id), reverse=True)
     assert get_ids(first_page["sales"] + second_page["sales"]) == [sale.id for sale in sales]
@@ -48,7 +43,7 @@ def test_a_filter_selects_its_bills_with_their_voids(
         "billId": sale.id,
     }
 
-    history = get_history(admin_phone, **{filter_name: filters[filter_name]})
+    history = fetch_json(admin_phone, "/bills", **{filter_name: filters[filter_name]})
 
     ids = [get_ids(history[table]) for table in ("sales", "tickets", "voids")]
     assert ids == [[sale.id], [], [void.id]]
@@ -60,9 +55,5 @@ def test_only_the_own_office_receives_a_ticket(
     ticket = clerk_phone.create_jungle_pass(catalog)
     clerk_phone.push_accepted(ticket)
 
-    assert get_ids(get_history(clerk_phone, billId=ticket.id)["tickets"]) == [ticket.id]
-    assert get_history(other_office_phone, billId=ticket.id)["tickets"] == []
-
-
-def test_refuses_a_guard(guard_phone: Phone) -> None:
-    assert get_history(guard_phone)["error"]["code"] == "role_not_allowed"
+    assert get_ids(fetch_json(clerk_phone, "/bills", billId=ticket.id)["tickets"]) == [ticket.id]
+    assert fetch_json(other_office_phone, "/bills", billId=ticket.id)["tickets"] == []

@@ -9,7 +9,7 @@ from sqlmodel import Session
 from starlette.testclient import WebSocketTestSession
 
 from salpat.sync.listener import APPLICATION_NAME
-from tests.sync.phone import Phone, update_staff
+from tests.sync.phone import Phone, update_staff_row
 
 
 @contextmanager
@@ -56,7 +56,7 @@ def test_closes_on_a_bad_first_message(client: TestClient, message: str | bytes)
 
 def test_closes_on_deactivation(guard_phone: Phone, session: Session) -> None:
     with open_live_socket(guard_phone) as socket:
-        update_staff(session, guard_phone.staff, active=False)
+        update_staff_row(session, guard_phone.staff, active=False)
 
         assert receive_close_code(socket) == 4401
 

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import event
 from sqlmodel import Session
 
+from dev.fake_clock import FakeClock
 from dev.records import serialize_record
 from salpat.customers.models import Customer
 from salpat.customers.schemas import CustomerRow
@@ -16,8 +17,8 @@ from salpat.offices.revisions import allocate_revisions
 from salpat.staff.models import Role, Staff
 from salpat.sync.changes import MAX_REVISION_SCAN
 from salpat.sync.push import push_batch
-from tests.support import START_TIME, AccountFactory, FakeClock
-from tests.sync.phone import Catalog, CreatePhone, Phone, get_ids, update_staff
+from tests.support import START_TIME, AccountFactory
+from tests.sync.phone import Catalog, CreatePhone, Phone, get_ids, update_staff_row
 
 
 def test_an_idle_pull_is_empty_and_under_one_kilobyte(clerk_phone: Phone, catalog: Catalog) -> None:
@@ -176,7 +177,7 @@ def test_field_case_11_a_guard_who_becomes_a_clerk_pulls_the_price_list(
 ) -> None:
     guard_phone.pull_rows()
     clock.advance(timedelta(days=30))
-    update_staff(session, guard_phone.staff, role=Role.CLERK)
+    update_staff_row(session, guard_phone.staff, role=Role.CLERK)
 
     page = guard_phone.pull_page()
 
@@ -229,7 +230,9 @@ def test_records_the_last_sync(clerk_phone: Phone, session: Session) -> None:
     assert session.get_one(Staff, clerk_phone.staff.uid).last_sync_at == START_TIME
 
 
-def test_renews_a_week_old_token_for_another_90_days(clerk_phone: Phone, clock: FakeClock) -> None:
+def test_a_pull_renews_an_aged_token_for_another_90_days(
+    clerk_phone: Phone, clock: FakeClock
+) -> None:
     assert clerk_phone.pull_page()["renewedToken"] is None
     clock.advance(timedelta(days=8))
 

@@ -8,6 +8,7 @@ from sqlmodel import Session
 
 from dev import example_data
 from dev.databases import create_temporary_database
+from dev.fake_clock import FakeClock
 from dev.records import RecordFactory, SaleItem, serialize_record
 from salpat.core import limits
 from salpat.core.database import create_database_engine
@@ -16,7 +17,7 @@ from salpat.edits.schemas import ProductEdit
 from salpat.records.schemas import Record
 from salpat.staff.models import Role
 from salpat.sync.push import push_batch
-from tests.support import AccountFactory, FakeClock
+from tests.support import AccountFactory
 
 # PostgreSQL caches a generic plan after five executions.
 SMALL_PUSH_COUNT = 8

@@ -15,7 +15,7 @@ from tests.sync.phone import (
     Phone,
     create_all_record_types,
     get_ids,
-    update_staff,
+    update_staff_row,
 )
 
 RECORD_NAMES_BY_ROLE = {
@@ -54,7 +54,7 @@ def test_field_case_8_another_clerk_uploads_a_shared_phones_sales(
 ) -> None:
     sales = [clerk_phone.create_grass_sale(catalog) for _ in range(12)]
     uploader = accounts.create_staff(clerk_phone.office, Role.CLERK, clerk_phone.installation_id)
-    update_staff(session, clerk_phone.staff, active=False)
+    update_staff_row(session, clerk_phone.staff, active=False)
 
     create_phone(uploader).push_accepted(*sales)
 

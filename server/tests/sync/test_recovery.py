@@ -8,13 +8,13 @@ import pytest
 from sqlmodel import Session
 
 from dev import example_data
+from dev.fake_clock import FakeClock
 from dev.records import serialize_record
 from salpat.edits.schemas import EditBase, ProductEdit
 from salpat.offices.models import Office
 from salpat.records.models import Document
 from salpat.sync.admission import RECOVERY_PERIOD
 from salpat.sync.recovery import RESERVED_DEVICE_COUNT, start_office_recovery
-from tests.support import FakeClock
 from tests.sync.phone import Catalog, Phone, override_fields
 
 AUTHOR_NOT_SIGNED_IN = "deferred: author_not_signed_in"

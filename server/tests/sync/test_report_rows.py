@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from dev.fake_clock import FakeClock
 from salpat.core import limits
 from salpat.records.models import Document
-from tests.support import FakeClock
 from tests.sync.phone import Catalog, Phone
 
 SUNDAY = "2027-01-10"

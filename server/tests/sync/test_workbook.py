@@ -7,11 +7,12 @@ from openpyxl import Workbook, load_workbook
 from sqlmodel import Session, select
 
 from dev import example_data
+from dev.fake_clock import FakeClock
 from salpat.core.settings import Settings
 from salpat.edits.schemas import ChhapanEdit
 from salpat.reports import exports
 from salpat.reports.models import ExportStatus, Language, WorkbookExport
-from tests.support import START_TIME, FakeClock
+from tests.support import START_TIME
 from tests.sync.phone import PARTY, Catalog, Phone
 
 URL = "/reports/workbooks"
