@@ -74,26 +74,16 @@ class Admission:
     def is_stored_unchanged(self, record: Record) -> bool:
         """Return whether accepting `record` would write nothing, which any role may cause."""
         document = self.documents.get(record.id)
-        if document is None:
-            return False
-        if select_content(document) != select_content(record.model_dump(mode="json")):
-            return False
-        if not isinstance(record, PrintProgress):
-            return True
-        stored_progress = PrintProgress.model_validate(document)
-        return merge_print_progress(stored_progress, record) == stored_progress
+        return document is not None and merge_repeat(document, record) == document
 
     def admit_repeat(self, record: Record) -> PushReason | None:
-        document = self.documents[record.id]
-        if select_content(document) != select_content(record.model_dump(mode="json")):
+        document = merge_repeat(self.documents[record.id], record)
+        if document is None:
             return PushReason.ID_REUSED
-        if isinstance(record, PrintProgress):
-            stored_progress = PrintProgress.model_validate(document)
-            progress = merge_print_progress(stored_progress, record)
-            if progress != stored_progress:
-                self.documents[record.id] = document | progress.model_dump(mode="json")
-                if record.id not in self.new_records:
-                    self.reprinted_ids.add(record.id)
+        if document != self.documents[record.id]:
+            self.documents[record.id] = document
+            if record.id not in self.new_records:
+                self.reprinted_ids.add(record.id)
         return None
 
     def check_new_record(self, record: Record) -> PushReason | None:
@@ -131,6 +121,16 @@ def may_upload(role: Role, record: Record) -> bool:
             return record.record_type in CLERK_RECORD_TYPES or isinstance(record, CustomerEdit)
         case Role.GUARD:
             return isinstance(record, Scan)
+
+
+def merge_repeat(document: Document, record: Record) -> Document | None:
+    """Return `document` with the print progress of `record`, or None if their content differs."""
+    if select_content(document) != select_content(record.model_dump(mode="json")):
+        return None
+    if not isinstance(record, PrintProgress):
+        return document
+    progress = merge_print_progress(PrintProgress.model_validate(document), record)
+    return document | progress.model_dump(mode="json")
 
 
 def select_content(document: Document) -> Document:
