@@ -35,7 +35,8 @@ def check_new_records(
     check_codes(session, office_id, code_ids)
 
     numbers = [parse_bill_number(bill.bill_no) for bill in bills]
-    check_numbers(session, office_id, {DeviceDay(n.device_short, n.number_date) for n in numbers})
+    device_days = {DeviceDay(number.device_short, number.number_date) for number in numbers}
+    check_numbers(session, office_id, device_days)
 
     bill_ids = {bill.id for bill in bills}
     bill_ids |= {record.bill_id for record in records if isinstance(record, BillVoid)}

@@ -34,6 +34,11 @@ def open_session(engine: Engine) -> Session:
     return Session(engine, expire_on_commit=False)
 
 
+def begin_snapshot(session: Session) -> None:
+    """Make the statements of the next transaction read one state. None may be open."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
     """Return a VARCHAR column type that stores the values of `enum_class`."""
     return Enum(

@@ -8,12 +8,11 @@ from fastapi.responses import JSONResponse
 from salpat.auth.dependencies import Admin
 from salpat.core.dependencies import NowDep, SessionDep
 from salpat.core.error_handlers import ErrorDetail, ErrorResponse
+from salpat.core.media_types import XLSX_MEDIA_TYPE
 from salpat.member_import import service
 from salpat.member_import.errors import ImportFileError
 from salpat.member_import.schemas import ImportFileProblem, ImportPreview, ImportResult
 from salpat.member_import.template import TemplateLanguage, create_template
-
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 router = APIRouter(prefix="/member-imports", tags=["member import"])
 

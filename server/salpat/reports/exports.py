@@ -13,7 +13,7 @@ from sqlalchemy import func
 from sqlmodel import Session, col, select
 
 from salpat.bills.models import BillEntry
-from salpat.core.database import open_session
+from salpat.core.database import begin_snapshot, open_session
 from salpat.core.dependencies import AppContext
 from salpat.core.errors import ErrorCode, InvalidInputError, NotFoundError
 from salpat.core.rate_limits import enforce_rate_limit
@@ -21,7 +21,6 @@ from salpat.core.settings import Settings
 from salpat.reports.models import ExportStatus, WorkbookExport
 from salpat.reports.schemas import WorkbookRequest
 from salpat.reports.scope import ReportScope
-from salpat.reports.service import begin_snapshot
 from salpat.reports.workbook.writer import write_workbook
 
 logger = logging.getLogger(__name__)

@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 
 from salpat.auth.dependencies import Admin, ClerkOrAdmin
 from salpat.core.dependencies import ContextDep, NowDep, SessionDep, SettingsDep
+from salpat.core.media_types import XLSX_MEDIA_TYPE
 from salpat.reports import exports
 from salpat.reports.models import ExportStatus
 from salpat.reports.schemas import ReportRange, ReportRows, WorkbookProgress, WorkbookRequest
@@ -15,7 +16,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 class WorkbookResponse(FileResponse):
-    media_type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+    media_type = XLSX_MEDIA_TYPE
 
 
 @router.get("")

@@ -1,14 +1,19 @@
-"""Sums a range of bills in PostgreSQL. Names are joined after grouping, to the few result rows."""
+"""Sums a range of bills in PostgreSQL. Names are joined after grouping, to the few result rows.
+
+A restore can erase the staff member or the item that a bill names. The bill's own copy of the name
+then stands in, through a subquery that PostgreSQL evaluates only for such a row.
+"""
 
 from typing import Any
 
-from sqlalchemy import Label, Select, func, select
+from sqlalchemy import ColumnElement, Label, Select, func, select
 from sqlmodel import Session, col
 
 from salpat.bills.models import BillEntry, SaleLineEntry, TicketEntry, VoidEntry
 from salpat.bills.queries import is_voided
 from salpat.catalog.models import Product, TicketType
 from salpat.core import limits
+from salpat.core.database import begin_snapshot
 from salpat.records.models import StoredRecord
 from salpat.reports.schemas import ReportRange, ReportRows
 from salpat.reports.scope import ReportScope
@@ -23,11 +28,6 @@ def get_staff_report(session: Session, staff: Staff, report_range: ReportRange) 
     begin_snapshot(session)
     scope = ReportScope(staff.office_id, report_range.start_date, report_range.end_date, clerk_uid)
     return get_report_rows(session, scope)
-
-
-def begin_snapshot(session: Session) -> None:
-    """Make the session's next statements read one state, so that their totals agree."""
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 def get_report_rows(session: Session, scope: ReportScope) -> ReportRows:
@@ -50,6 +50,10 @@ def get_report_rows(session: Session, scope: ReportScope) -> ReportRows:
     )
 
 
+def fill_missing_value(column: object, fallback: Select[Any]) -> ColumnElement[Any]:
+    return func.coalesce(column, fallback.limit(1).scalar_subquery())
+
+
 def select_takings(scope: ReportScope) -> Select[Any]:
     keys = (col(BillEntry.business_date), col(BillEntry.clerk_uid), col(BillEntry.payment))
     totals = (
@@ -58,9 +62,15 @@ def select_takings(scope: ReportScope) -> Select[Any]:
         .group_by(*keys)
         .subquery()
     )
+    printed_name = select(col(BillEntry.clerk_name)).where(
+        col(BillEntry.office_id) == scope.office_id,
+        col(BillEntry.business_date) == totals.c.business_date,
+        col(BillEntry.clerk_uid) == totals.c.clerk_uid,
+    )
+    is_clerk = (col(Staff.uid) == totals.c.clerk_uid) & (col(Staff.office_id) == scope.office_id)
     return (
-        select(totals, col(Staff.name).label("clerk_name"))
-        .join(Staff, col(Staff.uid) == totals.c.clerk_uid)
+        select(totals, fill_missing_value(Staff.name, printed_name).label("clerk_name"))
+        .outerjoin_from(totals, Staff, is_clerk)
         .order_by(totals.c.business_date)
     )
 
@@ -86,7 +96,10 @@ def select_item_totals(
     keys: GroupKeys,
     summed_names: tuple[str, ...],
 ) -> Select[Any]:
-    """Sum the columns `summed_names` of `entry` by `keys` and payment, with the item's names."""
+    """Sum the columns `summed_names` of `entry` by `keys` and payment, with the item's names.
+
+    The first key is the item's id, labeled `item_id`.
+    """
     sums = [func.sum(getattr(entry, name)).label(name) for name in summed_names]
     totals = (
         select(*keys, col(entry.payment), *sums)
@@ -94,8 +107,15 @@ def select_item_totals(
         .group_by(*keys, col(entry.payment))
         .subquery()
     )
-    return select(totals, col(item.kind), col(item.name_en), col(item.name_ne)).join(
-        item, (col(item.id) == totals.c.item_id) & (col(item.office_id) == scope.office_id)
+    is_sold_item = (*scope.create_conditions(entry), keys[0].element == totals.c.item_id)
+    item_columns = [
+        fill_missing_value(
+            getattr(item, name), select(getattr(entry, name)).where(*is_sold_item)
+        ).label(name)
+        for name in ("kind", "name_en", "name_ne")
+    ]
+    return select(totals, *item_columns).outerjoin_from(
+        totals, item, (col(item.id) == totals.c.item_id) & (col(item.office_id) == scope.office_id)
     )
 
 

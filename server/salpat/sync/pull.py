@@ -8,6 +8,7 @@ from sqlmodel import Session
 
 from salpat.calendar.table import CALENDAR_TABLE
 from salpat.core.business_date import get_business_date
+from salpat.core.database import begin_snapshot
 from salpat.offices.models import Office
 from salpat.staff.models import Staff
 from salpat.sync.changes import Change, read_changes
@@ -21,7 +22,7 @@ def pull_page(
     session: Session, staff: Staff, query: PullQuery, renewed_token: str | None, now: datetime
 ) -> bytes:
     """Return a `PullResponse` as JSON. `session` must have no open transaction."""
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    begin_snapshot(session)
     office = session.get_one(Office, staff.office_id)
     since = parse_cursor(office, staff, query.since)
     first_date = get_business_date(now) - PULL_WINDOW

@@ -8,6 +8,7 @@ from dev import example_data
 from dev.fake_clock import FakeClock
 from salpat.edits.schemas import ChhapanEdit, CustomerEdit, ProductEdit, TicketTypeEdit
 from salpat.offices.models import Office
+from salpat.sync.recovery import start_office_recovery
 from tests.support import SignedInStaff
 from tests.sync.phone import Catalog, CreatePhone, Phone
 
@@ -63,3 +64,13 @@ def catalog(admin_phone: Phone) -> Catalog:
     )
     admin_phone.push_accepted(*vars(catalog).values())
     return catalog
+
+
+@pytest.fixture
+def backup_revision(session: Session, office: Office, catalog: Catalog, clock: FakeClock) -> int:
+    """Start the office's recovery, and return the last revision that its backup held."""
+    restored_office = session.get_one(Office, office.id, populate_existing=True)
+    revision = restored_office.revision_counter
+    start_office_recovery(session, restored_office, clock.now)
+    session.commit()
+    return revision

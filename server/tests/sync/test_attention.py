@@ -13,14 +13,9 @@ from salpat.records.models import Document
 from salpat.staff.models import Role
 from tests.support import AccountFactory
 from tests.sync.phone import PARTY, Catalog, CreatePhone, Phone, override_fields
+from tests.sync.read_requests import fetch_json
 
 TEN_MINUTES = timedelta(minutes=10)
-
-
-def fetch_json(phone: Phone, path: str, **params: str) -> Document:
-    response = phone.client.get(path, params=params, headers=phone.headers)
-    assert response.status_code == 200, response.text
-    return dict(response.json())
 
 
 def list_items(phone: Phone, status: str = "open") -> list[Document]:

@@ -5,29 +5,17 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlmodel import Session
 
 from dev import example_data
 from dev.fake_clock import FakeClock
 from dev.records import serialize_record
 from salpat.edits.schemas import EditBase, ProductEdit
-from salpat.offices.models import Office
 from salpat.records.models import Document
 from salpat.sync.admission import RECOVERY_PERIOD
-from salpat.sync.recovery import RESERVED_DEVICE_COUNT, start_office_recovery
+from salpat.sync.recovery import RESERVED_DEVICE_COUNT
 from tests.sync.phone import Catalog, Phone, override_fields
 
 AUTHOR_NOT_SIGNED_IN = "deferred: author_not_signed_in"
-
-
-@pytest.fixture
-def backup_revision(session: Session, office: Office, catalog: Catalog, clock: FakeClock) -> int:
-    """Start the office's recovery, and return the last revision that its backup held."""
-    restored_office = session.get_one(Office, office.id, populate_existing=True)
-    revision = restored_office.revision_counter
-    start_office_recovery(session, restored_office, clock.now)
-    session.commit()
-    return revision
 
 
 def create_snapshot(edit: EditBase, revision: int, **changes: object) -> Document:

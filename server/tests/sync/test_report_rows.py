@@ -4,18 +4,11 @@ import pytest
 
 from dev.fake_clock import FakeClock
 from salpat.core import limits
-from salpat.records.models import Document
 from tests.sync.phone import Catalog, Phone
+from tests.sync.read_requests import fetch_report_rows
 
 SUNDAY = "2027-01-10"
 MONDAY = "2027-01-11"
-
-
-def fetch_rows(phone: Phone, date: str = SUNDAY) -> Document:
-    params = {"startDate": date, "endDate": date}
-    response = phone.client.get("/reports", params=params, headers=phone.headers)
-    assert response.status_code == 200, response.text
-    return dict(response.json())
 
 
 def test_field_case_7_sales_of_sunday_that_arrive_on_monday_are_in_the_report_of_sunday(
@@ -25,9 +18,9 @@ def test_field_case_7_sales_of_sunday_that_arrive_on_monday_are_in_the_report_of
     clock.advance(timedelta(days=1))
     clerk_phone.push_accepted(*sales)
 
-    (takings,) = fetch_rows(clerk_phone, SUNDAY)["takings"]
+    (takings,) = fetch_report_rows(clerk_phone, SUNDAY)["takings"]
     assert (takings["billCount"], takings["total"]) == (2, 30_000)
-    assert fetch_rows(clerk_phone, MONDAY)["takings"] == []
+    assert fetch_report_rows(clerk_phone, MONDAY)["takings"] == []
 
 
 @pytest.mark.parametrize("reader_fixture", ["clerk_phone", "other_office_phone"])
@@ -41,15 +34,15 @@ def test_a_clerk_or_another_office_receives_nothing_of_an_admins_bills(
         admin_phone.create_grass_sale(catalog),
         admin_phone.create_jungle_pass(catalog),
     )
-    assert all(fetch_rows(admin_phone).values())
-    assert not any(fetch_rows(request.getfixturevalue(reader_fixture)).values())
+    assert all(fetch_report_rows(admin_phone).values())
+    assert not any(fetch_report_rows(request.getfixturevalue(reader_fixture)).values())
 
 
 def test_voids_past_the_listed_ones_are_still_counted(admin_phone: Phone, catalog: Catalog) -> None:
     sales = [admin_phone.create_grass_sale(catalog) for _ in range(limits.REPORT_VOID_COUNT + 1)]
     admin_phone.push_accepted(*sales, *map(admin_phone.create_void, sales))
 
-    rows = fetch_rows(admin_phone)
+    rows = fetch_report_rows(admin_phone)
     assert len(rows["voidedBills"]) == limits.REPORT_VOID_COUNT
     assert (rows["voidCount"], rows["voidTotal"]) == (len(sales), 15_000 * len(sales))
 

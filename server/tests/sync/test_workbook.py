@@ -1,9 +1,7 @@
 from datetime import date, datetime, timedelta
-from io import BytesIO
 from uuid import UUID
 
 import pytest
-from openpyxl import Workbook, load_workbook
 from sqlmodel import Session, select
 
 from dev import example_data
@@ -14,25 +12,17 @@ from salpat.reports import exports
 from salpat.reports.models import ExportStatus, Language, WorkbookExport
 from tests.support import START_TIME
 from tests.sync.phone import PARTY, Catalog, Phone
-
-URL = "/reports/workbooks"
-REQUEST = {"startDate": "2027-01-10", "endDate": "2027-01-10", "language": "en"}
-
-
-def request_export(phone: Phone, **fields: str) -> str:
-    """The test client returns after the request's background task has run."""
-    response = phone.client.post(URL, json=REQUEST | fields, headers=phone.headers)
-    return str(response.raise_for_status().json()["id"])
+from tests.sync.read_requests import (
+    WORKBOOK_REQUEST,
+    WORKBOOKS_PATH,
+    download_workbook,
+    fetch_json,
+    request_export,
+)
 
 
 def fetch_status(phone: Phone, export_id: object) -> str:
-    return str(phone.client.get(f"{URL}/{export_id}", headers=phone.headers).json()["status"])
-
-
-def download_workbook(phone: Phone, **fields: str) -> Workbook:
-    url = f"{URL}/{request_export(phone, **fields)}/file"
-    response = phone.client.get(url, headers=phone.headers).raise_for_status()
-    return load_workbook(BytesIO(response.content))
+    return str(fetch_json(phone, f"{WORKBOOKS_PATH}/{export_id}")["status"])
 
 
 def test_the_bill_register_is_in_number_order(admin_phone: Phone, catalog: Catalog) -> None:
@@ -108,7 +98,7 @@ def test_timber_opens_with_earlier_sales_deducted_and_ignores_voided_and_later_o
 def test_only_an_admin_of_the_office_reaches_a_workbook(
     admin_phone: Phone, clerk_phone: Phone, other_office_phone: Phone
 ) -> None:
-    url = f"{URL}/{request_export(admin_phone)}"
+    url = f"{WORKBOOKS_PATH}/{request_export(admin_phone)}"
     statuses = [
         phone.client.get(path, headers=phone.headers).status_code
         for phone in (clerk_phone, other_office_phone)
@@ -152,7 +142,9 @@ def test_more_bills_than_a_worksheet_holds_are_refused(
     monkeypatch.setattr(exports, "MAX_BILL_COUNT", 1)
     admin_phone.push_accepted(*(admin_phone.create_grass_sale(catalog) for _ in range(2)))
 
-    response = admin_phone.client.post(URL, json=REQUEST, headers=admin_phone.headers)
+    response = admin_phone.client.post(
+        WORKBOOKS_PATH, json=WORKBOOK_REQUEST, headers=admin_phone.headers
+    )
     assert (response.status_code, response.json()["error"]["code"]) == (422, "too_many_bills")
 
 

@@ -56,6 +56,7 @@ LABELS = {
     "remaining_cft": ("Remaining (cft)", "बाँकी मौज्दात (क्यु.फि.)"),
     "remarks": ("Remarks", "कैफियत"),
     "oversold": ("Oversold", "मौज्दातभन्दा बढी बिक्री"),
+    "unrecorded": ("No chhapan record", "छपानको अभिलेख छैन"),
     "retired": ("Retired", "हटाइएको"),
     "bhari": ("bhari", "भारी"),
     "kg": ("kg", "के.जी."),

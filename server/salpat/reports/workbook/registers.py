@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Row, Select, case, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Mapped
 from sqlmodel import Session, col
 from xlsxwriter import Workbook
 
@@ -124,10 +125,8 @@ def create_void_cells(bill: Row[Any]) -> list[CellValue]:
     ]
 
 
-def select_item_name(item: type[BillItem], language: Language) -> ColumnElement[str]:
-    names = (item.name_ne, item.name_en)
-    preferred_name, other_name = names if language == Language.NEPALI else names[::-1]
-    return func.coalesce(func.nullif(preferred_name, ""), other_name)
+def select_item_name(item: type[BillItem], language: Language) -> Mapped[str]:
+    return col(item.name_ne if language == Language.NEPALI else item.name_en)
 
 
 def describe_items(language: Language) -> ColumnElement[str]:

@@ -103,7 +103,9 @@ class Sheet:
         self._row_index += 1
 
         formats = self._create_formats(columns, {})
-        totals: dict[int, Any] = {index: 0 for index, c in enumerate(columns) if c.is_summed}
+        totals: dict[int, Any] = {
+            index: 0 for index, column in enumerate(columns) if column.is_summed
+        }
         for row in rows:
             self._write_row(columns, row, formats)
             for index in totals:

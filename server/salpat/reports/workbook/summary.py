@@ -94,9 +94,7 @@ def count_bills(rows: Iterable[TakingsRow]) -> int:
 
 
 def get_item_name(row: ItemTotalRow, language: Language) -> str:
-    if language == Language.NEPALI:
-        return row.name_ne or row.name_en
-    return row.name_en or row.name_ne
+    return row.name_ne if language == Language.NEPALI else row.name_en
 
 
 def write_products(sheet: Sheet, rows: Sequence[ProductTotalRow]) -> None:

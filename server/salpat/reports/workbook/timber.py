@@ -4,15 +4,19 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy import func
 from sqlmodel import Session, col, select
 from xlsxwriter import Workbook
 
+from salpat.bills.history import get_bill_history
 from salpat.bills.models import SaleLineEntry
 from salpat.bills.queries import is_voided
+from salpat.bills.schemas import HistoryQuery
 from salpat.chhapans.models import Chhapan
 from salpat.core.business_date import get_business_date
+from salpat.core.schema import MIN_INSTANT
 from salpat.reports.models import Language
 from salpat.reports.scope import ReportScope
 from salpat.reports.workbook.sheet import CellType, CellValue, Column, Sheet, create_summed_columns
@@ -29,6 +33,7 @@ class Stock:
     opening_cft: Decimal
     sold_cft: Decimal = Decimal(0)
     amount: int = 0
+    is_recorded: bool = True
 
 
 def write_timber(
@@ -88,12 +93,33 @@ def load_stocks(session: Session, scope: ReportScope) -> list[Stock]:
     for chhapan_id, is_before_range, sold_cft, amount in sales:
         if chhapan_id is None:
             continue
+        if chhapan_id not in stocks:
+            stocks[chhapan_id] = load_unrecorded_stock(session, scope.office_id, chhapan_id)
         stock = stocks[chhapan_id]
         if is_before_range:
             stock.opening_cft -= sold_cft
         else:
             stock.sold_cft, stock.amount = sold_cft, int(amount)
     return list(stocks.values())
+
+
+def load_unrecorded_stock(session: Session, office_id: UUID, chhapan_id: UUID) -> Stock:
+    """Describe a chhapan that a restore erased, from its latest sale. Its volume is unknown."""
+    (sale,) = get_bill_history(
+        session, office_id, HistoryQuery(chhapan_id=chhapan_id, limit=1)
+    ).sales
+    line = next(line for line in sale.lines if line.chhapan_id == chhapan_id)
+    chhapan = Chhapan(
+        id=chhapan_id,
+        office_id=office_id,
+        revision=0,
+        created_at=MIN_INSTANT,
+        mark_no=line.mark_no or "",
+        species=line.species or "",
+        volume_cft=Decimal(0),
+        retired_at=None,
+    )
+    return Stock(chhapan, chhapan.volume_cft, is_recorded=False)
 
 
 def is_in_range(stock: Stock, scope: ReportScope) -> bool:
@@ -117,6 +143,8 @@ def sum_stocks(stocks: Sequence[Stock]) -> list[CellValue]:
 
 def get_remark(sheet: Sheet, stock: Stock, scope: ReportScope) -> str | None:
     retired_at = stock.chhapan.retired_at
+    if not stock.is_recorded:
+        return sheet.get_label("unrecorded")
     if stock.sold_cft > stock.opening_cft:
         return sheet.get_label("oversold")
     if retired_at is not None and get_business_date(retired_at) <= scope.end_date:
