@@ -55,10 +55,16 @@ def test_the_list_shows_the_offices_last_syncs_without_installation_ids(
     record_sync(session, clerk.staff, clerk.installation_id, START_TIME)
 
     assert client.get("/installations", headers=admin.headers).json() == [
-        {"deviceShort": "D01", "lastSyncAt": None, "lastStaffName": "Test admin"},
+        {
+            "deviceShort": "D01",
+            "lastSyncAt": None,
+            "lastStaffUid": str(admin.staff.uid),
+            "lastStaffName": "Test admin",
+        },
         {
             "deviceShort": "D02",
             "lastSyncAt": "2027-01-10T05:00:00.000Z",
+            "lastStaffUid": str(clerk.staff.uid),
             "lastStaffName": "Test clerk",
         },
     ]

@@ -1,8 +1,9 @@
-import { addDaysToDate, type DateRange, getBusinessDate } from './business-date';
+import { type DateRange, getBusinessDate } from './business-date';
 
 export interface PhoneSync {
   deviceShort: string;
   lastSyncAt: string | null;
+  lastStaffUid: string;
   lastStaffName: string;
 }
 
@@ -12,10 +13,18 @@ export interface PhoneSyncSnapshot {
   phones: PhoneSync[];
 }
 
-/** A phone that synced this recently is taken to be online. */
-const RECENT_SYNC_MS = 15 * 60_000;
-/** A reinstall leaves its old number behind, silent for good. */
-const ABANDONED_AFTER_DAYS = 30;
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const RECENT_SYNC_MS = 15 * MINUTE_MS;
+/** An uninstalled app never syncs again, and the server cannot tell it from an offline one. */
+const ABANDONED_AFTER_MS = 30 * DAY_MS;
+/** Applies once the phone's last user has synced on another one, as after a reinstall. */
+const REPLACED_AFTER_MS = 3 * DAY_MS;
+
+/** A phone that synced this recently is taken to be online, with nothing unsent. */
+export function isRecentSync(lastSyncAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(lastSyncAt) <= RECENT_SYNC_MS;
+}
 
 /** Whether bills of `range` can have been made after a sync at `lastSyncAt`. */
 export function isSyncBeforeRangeEnd(lastSyncAt: string, range: DateRange): boolean {
@@ -23,13 +32,18 @@ export function isSyncBeforeRangeEnd(lastSyncAt: string, range: DateRange): bool
 }
 
 /** Returns the phones that may hold unsent bills of `range`. One that never synced has no prices. */
-export function listStalePhones(snapshot: PhoneSyncSnapshot, range: DateRange): PhoneSync[] {
-  const abandonedDate = addDaysToDate(range.startDate, -ABANDONED_AFTER_DAYS);
-  return snapshot.phones.filter(
-    ({ lastSyncAt }) =>
-      lastSyncAt !== null &&
-      isSyncBeforeRangeEnd(lastSyncAt, range) &&
-      Date.parse(snapshot.fetchedAt) - Date.parse(lastSyncAt) > RECENT_SYNC_MS &&
-      getBusinessDate(new Date(lastSyncAt)) >= abandonedDate,
-  );
+export function listStalePhones(
+  { phones, fetchedAt }: PhoneSyncSnapshot,
+  range: DateRange,
+): PhoneSync[] {
+  const now = new Date(fetchedAt);
+  return phones.filter(({ lastSyncAt, lastStaffUid }) => {
+    if (lastSyncAt === null || isRecentSync(lastSyncAt, now)) return false;
+    const isReplaced = phones.some(
+      (phone) => phone.lastStaffUid === lastStaffUid && (phone.lastSyncAt ?? '') > lastSyncAt,
+    );
+    const maxSyncAgeMs = isReplaced ? REPLACED_AFTER_MS : ABANDONED_AFTER_MS;
+    const isInUse = now.getTime() - Date.parse(lastSyncAt) <= maxSyncAgeMs;
+    return isInUse && isSyncBeforeRangeEnd(lastSyncAt, range);
+  });
 }

@@ -100,16 +100,28 @@ describe('a report period', () => {
   });
 });
 
-describe('a phone may hold unsent bills of 9 January', () => {
+describe('a phone may hold unsent bills of the year to 9 January', () => {
+  const range = { startDate: '2026-01-10', endDate: '2027-01-09' };
+  const fetchedAt = '2027-01-10T05:00:00.000Z';
+  const user = { lastStaffUid: createTestId(), lastStaffName: 'Sunita' };
+
   it.each([
-    ['that last synced during that day', '2027-01-09T18:14:00.000Z', true],
+    ['when it last synced on that day', '2027-01-09T18:14:00.000Z', true],
+    ['when it last synced 29 days ago', '2026-12-12T05:00:00.000Z', true],
     ['unless it has never synced, and so has no price list', null, false],
     ['unless it synced after that day', '2027-01-09T18:15:00.000Z', false],
-    ['unless it was silent for over 30 days before', '2026-12-01T00:00:00.000Z', false],
+    ['unless it has not synced for over 30 days', '2026-12-10T05:00:00.000Z', false],
   ])('%s', (_title, lastSyncAt, isListed) => {
-    const phones = [{ deviceShort: 'D02', lastStaffName: 'Sunita', lastSyncAt }];
-    const range = { startDate: '2027-01-09', endDate: '2027-01-09' };
-    const stalePhones = listStalePhones({ phones, fetchedAt: '2027-01-10T05:00:00.000Z' }, range);
-    expect(stalePhones).toEqual(isListed ? phones : []);
+    const phones = [{ deviceShort: 'D02', ...user, lastSyncAt }];
+    expect(listStalePhones({ phones, fetchedAt }, range)).toEqual(isListed ? phones : []);
+  });
+
+  it('for only 3 days once its user has synced on another phone', () => {
+    const phones = [
+      { deviceShort: 'D01', ...user, lastSyncAt: '2027-01-06T05:00:00.000Z' },
+      { deviceShort: 'D02', ...user, lastSyncAt: '2027-01-08T05:00:00.000Z' },
+      { deviceShort: 'D03', ...user, lastSyncAt: fetchedAt },
+    ];
+    expect(listStalePhones({ phones, fetchedAt }, range)).toEqual([phones[1]]);
   });
 });

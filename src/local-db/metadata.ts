@@ -54,7 +54,14 @@ const VALUE_SHAPES: Record<keyof MetadataValues, ShapeCheck> = {
   }),
   phoneSyncs: matchObject({
     fetchedAt: isTimestamp,
-    phones: matchArray(matchObject({ deviceShort: isString, lastSyncAt: allowNull(isTimestamp) })),
+    phones: matchArray(
+      matchObject({
+        deviceShort: isString,
+        lastSyncAt: allowNull(isTimestamp),
+        lastStaffUid: isString,
+        lastStaffName: isString,
+      }),
+    ),
   }),
   logo: matchObject({ version: isString, pngBase64: isString }),
   lastBill: matchObject({ id: isString, isShown: isBoolean }),

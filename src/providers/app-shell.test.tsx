@@ -1,5 +1,6 @@
 import { Outbox } from '@/local-db/outbox';
 import { buildProduct, buildSale, buildSaleLine } from '@test/factories';
+import { HttpError } from '@test/fake-api';
 import { act, advanceTime, press, renderApp, screen } from '@test/render-app';
 import { createTestOffice } from '@test/test-office';
 
@@ -25,6 +26,24 @@ describe('More', () => {
 
     expect(screen.queryByRole('button', { name: /Bills/ }) !== null).toBe(hasBills);
     expect(screen.queryByRole('button', { name: /Staff/ }) !== null).toBe(hasStaff);
+  });
+
+  it('keeps an admin who was demoted while offline signed in, as a clerk', async () => {
+    const { api, device, staff } = await renderApp({
+      signInAs: 'admin',
+      route: '/more',
+      isOnline: false,
+    });
+    staff.admin.role = 'clerk';
+    api.setRoute('GET /attention/count', () =>
+      Promise.reject(new HttpError(403, 'role_not_allowed')),
+    );
+
+    act(() => device.network.setOnline(true));
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: /Bills/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Staff/ })).toBeNull();
   });
 
   it('shows the next date at midnight with the app open', async () => {

@@ -19,6 +19,11 @@ export interface SyncStatus {
   failure: SyncFailure | null;
   /** The phone's clock minus the server's; null when it has not been measured since resume. */
   clockOffsetMs: number | null;
+  /**
+   * A cycle has succeeded since the last launch, resume, network change or failure. A request that
+   * needs a role, and that no tap starts, waits for this: its 403 would sign a demoted user out.
+   */
+  isRoleCurrent: boolean;
 }
 
 export interface SyncEngineOptions extends SyncContext {
@@ -37,6 +42,7 @@ export class SyncEngine {
     isSyncing: false,
     failure: null,
     clockOffsetMs: null,
+    isRoleCurrent: false,
   };
   private subscriptions: (() => void)[] = [];
   private isStarted = false;
@@ -56,7 +62,7 @@ export class SyncEngine {
     this.subscriptions = [
       this.options.database.outbox.subscribeToSaves(() => this.requestSync()),
       this.options.network.subscribe((isOnline) => {
-        this.updateStatus({ isOnline });
+        this.updateStatus({ isOnline, isRoleCurrent: false });
         this.restartSchedule();
       }),
     ];
@@ -71,6 +77,7 @@ export class SyncEngine {
   setForeground(isForeground: boolean): void {
     if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
+    this.updateStatus({ isRoleCurrent: false });
     // The user may have corrected the clock while away.
     if (isForeground) this.updateStatus({ clockOffsetMs: null });
     this.restartSchedule();
@@ -120,10 +127,15 @@ export class SyncEngine {
     try {
       const { clockOffsetMs } = await this.runner.runCycle();
       this.failureCount = 0;
-      this.updateStatus({ isSyncing: false, failure: null, clockOffsetMs });
+      const isRoleCurrent = this.isForeground && this.status.isOnline;
+      this.updateStatus({ isSyncing: false, failure: null, clockOffsetMs, isRoleCurrent });
     } catch (error) {
       this.failureCount += 1;
-      this.updateStatus({ isSyncing: false, failure: classifyFailure(error) });
+      this.updateStatus({
+        isSyncing: false,
+        failure: classifyFailure(error),
+        isRoleCurrent: false,
+      });
     }
     this.scheduleNextCycle();
     return this.failureCount === 0;

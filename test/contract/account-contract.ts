@@ -134,9 +134,10 @@ export function describeAccountContract(getBackend: () => Backend): void {
       const admin = await Phone.register(getBackend(), await createOffice(getBackend()));
       await admin.addStaffPhone('clerk');
       await admin.pull();
+      const lastStaff = { lastStaffUid: expect.any(String), lastStaffName: ACCOUNT_NAME };
       expect((await admin.client.get('/installations')).data).toEqual([
-        { deviceShort: 'D01', lastSyncAt: ANY_INSTANT, lastStaffName: ACCOUNT_NAME },
-        { deviceShort: 'D02', lastSyncAt: null, lastStaffName: ACCOUNT_NAME },
+        { deviceShort: 'D01', lastSyncAt: ANY_INSTANT, ...lastStaff },
+        { deviceShort: 'D02', lastSyncAt: null, ...lastStaff },
       ]);
     });
   });

@@ -93,6 +93,7 @@ export const ACCOUNT_ROUTES: Routes = {
     return [...office.installations.values()].map(({ deviceShort, lastSyncAt, lastStaff }) => ({
       deviceShort,
       lastSyncAt,
+      lastStaffUid: lastStaff.uid,
       lastStaffName: lastStaff.name,
     }));
   },

@@ -24,4 +24,5 @@ class InstallationSummary(ApiModel):
 
     device_short: str
     last_sync_at: Instant | None
+    last_staff_uid: UUID
     last_staff_name: str

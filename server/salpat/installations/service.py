@@ -89,6 +89,7 @@ def list_installations(session: Session, office_id: UUID) -> list[InstallationSu
         InstallationSummary(
             device_short=installation.device_short,
             last_sync_at=installation.last_sync_at,
+            last_staff_uid=installation.last_staff_uid,
             last_staff_name=staff_name,
         )
         for installation, staff_name in rows

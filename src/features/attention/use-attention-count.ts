@@ -11,12 +11,12 @@ const REFETCH_INTERVAL_MS = 60_000;
 export function useAttentionCount(): number {
   const { api } = useOffice();
   const isAdmin = usePermission('manageOffice');
-  const { isOnline } = useSyncStatus();
+  const { isRoleCurrent } = useSyncStatus();
   const isFocused = useIsFocused();
   const { data = 0 } = useQuery({
     queryKey: ['attention', 'count'],
     queryFn: () => fetchAttentionCount(api),
-    enabled: isAdmin && isOnline && isFocused,
+    enabled: isAdmin && isRoleCurrent && isFocused,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   return isAdmin ? data : 0;

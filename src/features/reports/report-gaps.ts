@@ -16,20 +16,21 @@ export type ReportGap =
 interface GapContext {
   deviceShort: string;
   /** Null for an admin. A clerk's takings can wait only on a phone that they last used. */
-  clerkName: string | null;
+  clerkUid: string | null;
   /** The phone is online, and its last sync succeeded. */
   isConnected: boolean;
 }
 
 export function listSyncGaps(
-  { metadata }: LocalDatabase,
+  { metadata, staff }: LocalDatabase,
   range: DateRange,
-  { deviceShort, clerkName, isConnected }: GapContext,
+  { deviceShort, clerkUid, isConnected }: GapContext,
 ): ReportGap[] {
   const snapshot = metadata.get('phoneSyncs');
   const gaps = (snapshot ? listStalePhones(snapshot, range) : [])
     .filter((phone) => phone.deviceShort !== deviceShort)
-    .filter((phone) => clerkName === null || phone.lastStaffName === clerkName)
+    .filter((phone) => clerkUid === null || phone.lastStaffUid === clerkUid)
+    .filter((phone) => staff.get(phone.lastStaffUid)?.role !== 'guard')
     .map((phone): ReportGap => ({ type: 'otherPhone', ...phone }));
   const lastSyncAt = metadata.get('lastSyncAt') ?? null;
   const isBehind = lastSyncAt === null || (!isConnected && isSyncBeforeRangeEnd(lastSyncAt, range));

@@ -25,6 +25,13 @@ function createOfficeWithBills(): TestOffice {
   return testOffice;
 }
 
+function addStalePhone({ api }: TestOffice, { uid, name }: { uid: string; name: string }): void {
+  const lastSyncAt = '2027-01-09T10:00:00.000Z';
+  api.setRoute('GET /installations', () => [
+    { deviceShort: 'D07', lastStaffUid: uid, lastStaffName: name, lastSyncAt },
+  ]);
+}
+
 async function pressControl(name: string): Promise<void> {
   fireEvent.press(screen.queryByLabelText(name) ?? screen.getByText(name));
   await advanceTime(100);
@@ -75,14 +82,23 @@ describe('the day report', () => {
 
   it('still names a phone that has not synced after an offline restart', async () => {
     const testOffice = createOfficeWithBills();
-    testOffice.api.setRoute('GET /installations', () => [
-      { deviceShort: 'D07', lastStaffName: 'Sunita', lastSyncAt: '2027-01-09T10:00:00.000Z' },
-    ]);
+    addStalePhone(testOffice, testOffice.staff.secondClerk);
     const { device, view } = await renderApp({ signInAs: 'admin', route, testOffice });
     await advanceTime(100);
     view.unmount();
     await renderApp({ signInAs: null, route, testOffice, device, isOnline: false });
-    expect(screen.getByText(/D07 \(Sunita\) last synced 25 Poush, 3:45 pm/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/D07 \(Sunita Tamang\) last synced 25 Poush, 3:45 pm/),
+    ).toBeOnTheScreen();
+  });
+
+  it("does not name a guard's phone, which makes no bills", async () => {
+    const testOffice = createOfficeWithBills();
+    addStalePhone(testOffice, testOffice.staff.guard);
+    const { t, database } = await renderApp({ signInAs: 'admin', route, testOffice });
+    await advanceTime(100);
+    expect(database.metadata.get('phoneSyncs')?.phones).toHaveLength(1);
+    expect(screen.queryByText(t('reports.gaps.title'))).toBeNull();
   });
 
   it('is shown on screen when no printer is set up', async () => {

@@ -1,3 +1,4 @@
+import { isRecentSync } from '@/domain/report-completeness';
 import type { Role } from '@/domain/staff';
 import { useFormatter, useTranslation } from '@/i18n';
 import { resendInvitation, type StaffDetail, updateStaff } from '@/services/api/staff-api';
@@ -6,9 +7,6 @@ import { useOffice } from '@/store/office-context';
 import { showToast } from '@/store/toast.store';
 
 import { getStaffErrorKey, type StaffRequest, useStaffMutation } from './staff-queries';
-
-/** A phone that has been silent for longer than this may hold unsent records. */
-const RECENT_SYNC_MS = 15 * 60_000;
 
 interface StaffActions {
   isPending: boolean;
@@ -34,7 +32,7 @@ export function useStaffActions(member: StaffDetail): StaffActions {
 
   function getDeactivationMessage(): string {
     const now = clock.getNow();
-    if (lastSyncAt === null || now.getTime() - Date.parse(lastSyncAt) <= RECENT_SYNC_MS) {
+    if (lastSyncAt === null || isRecentSync(lastSyncAt, now)) {
       return t('staff.deactivate.message');
     }
     return t('staff.deactivate.unsentWarning', { time: formatRelativeTime(lastSyncAt, now) });

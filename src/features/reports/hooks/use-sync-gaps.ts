@@ -16,8 +16,8 @@ const REFRESH_INTERVAL_MS = 60_000;
 /** The list of phones is stored, so that the gaps also show offline. */
 export function useSyncGaps({ startDate, endDate }: DateRange): ReportGap[] {
   const { api, database, services, session } = useOffice();
-  const { isOnline, failure } = useSyncStatus();
-  const clerkName = useReportClerk()?.name ?? null;
+  const { isOnline, failure, isRoleCurrent } = useSyncStatus();
+  const clerkUid = useReportClerk()?.uid ?? null;
   const isConnected = isOnline && failure === null;
   const { deviceShort } = session;
 
@@ -29,20 +29,16 @@ export function useSyncGaps({ startDate, endDate }: DateRange): ReportGap[] {
       database.metadata.set('phoneSyncs', { phones, fetchedAt });
       return phones;
     },
-    enabled: isOnline,
+    enabled: isRoleCurrent,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
   return useDatabaseQuery(
-    ['metadata'],
+    ['metadata', 'staff'],
     useCallback(
       (localDatabase: LocalDatabase) =>
-        listSyncGaps(
-          localDatabase,
-          { startDate, endDate },
-          { deviceShort, clerkName, isConnected },
-        ),
-      [startDate, endDate, deviceShort, clerkName, isConnected],
+        listSyncGaps(localDatabase, { startDate, endDate }, { deviceShort, clerkUid, isConnected }),
+      [startDate, endDate, deviceShort, clerkUid, isConnected],
     ),
   );
 }
