@@ -1,5 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
+/** The `initialPageParam` of a list that the server pages by cursor. */
+export const FIRST_CURSOR: string | undefined = undefined;
+
 export interface PagingStatus {
   state: 'loading' | 'offline' | 'failed' | 'partial' | 'complete';
   error: unknown;

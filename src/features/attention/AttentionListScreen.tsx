@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { goBack } from '@/components/navigation';
-import { getPagingStatus } from '@/components/paging-status';
+import { FIRST_CURSOR, getPagingStatus } from '@/components/paging-status';
 import { PagingFooter } from '@/components/PagingFooter';
 import { RequestErrorView } from '@/components/RequestErrorView';
 import { StandardStateView } from '@/components/StandardStateView';
@@ -15,8 +15,6 @@ import { useSyncStatus, useToday } from '@/store/time-hooks';
 
 import { AttentionRow } from './AttentionRow';
 import { useAttentionCount } from './use-attention-count';
-
-const FIRST_CURSOR: string | undefined = undefined;
 
 function AttentionList({ status }: { status: AttentionStatus }): ReactElement {
   const { t } = useTranslation();

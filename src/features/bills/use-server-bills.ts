@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { getPagingStatus, type PagingStatus } from '@/components/paging-status';
+import { FIRST_CURSOR, getPagingStatus, type PagingStatus } from '@/components/paging-status';
 import {
   type BillHistoryFilter,
   fetchBillHistory,
@@ -13,8 +13,6 @@ import { useSyncStatus } from '@/store/time-hooks';
 export interface ServerBills extends PagingStatus {
   serverBills: ServerBill[];
 }
-
-const FIRST_CURSOR: string | undefined = undefined;
 
 /** Pages through the server's history. A null `filter` fetches nothing and is `complete`. */
 export function useServerBills(filter: BillHistoryFilter | null): ServerBills {

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import { getPagingStatus, type PagingStatus } from '@/components/paging-status';
+import { FIRST_CURSOR, getPagingStatus, type PagingStatus } from '@/components/paging-status';
 import type { Closing, ClosingSummary } from '@/domain/closings';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { overlayRows } from '@/local-db/repository-context';
@@ -9,8 +9,6 @@ import { fetchClosings } from '@/services/api/closings-api';
 import { useDatabaseQuery } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
-
-const FIRST_CURSOR: string | undefined = undefined;
 
 function sortNewestFirst(closings: Closing[]): Closing[] {
   return [...closings].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
