@@ -16,6 +16,7 @@ from salpat.core import limits
 from salpat.core.schema import Instant, Name
 from salpat.core.settings import Settings
 from salpat.export_openapi import OPENAPI_PATH, render_openapi
+from salpat.reports.workbook.species import SPECIES_PATH
 from tests.support import REPOSITORY_DIRECTORY, VECTOR_DIRECTORY, SignedInStaff
 
 
@@ -32,6 +33,12 @@ def test_the_calendar_equals_the_apps(client: TestClient, guard: SignedInStaff) 
 
     assert TABLE_PATH.read_bytes() == app_table
     assert client.get("/calendar", headers=guard.headers).json() == json.loads(app_table)
+
+
+def test_the_species_equal_the_apps() -> None:
+    app_table = (REPOSITORY_DIRECTORY / "src/domain/species-table.json").read_bytes()
+
+    assert SPECIES_PATH.read_bytes() == app_table
 
 
 def test_instants_are_written_as_javascript_writes_them() -> None:

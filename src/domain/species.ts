@@ -1,28 +1,10 @@
 import type { LocalizedName } from './catalog';
 import type { Language } from './device-settings';
+import speciesTable from './species-table.json';
 import { normalizeSearchText } from './text';
 
 /** Common timber species, the most traded first. A chhapan may also name any other species. */
-export const SPECIES: readonly LocalizedName[] = [
-  { nameEn: 'Sal', nameNe: 'साल' },
-  { nameEn: 'Sissoo', nameNe: 'सिसौ' },
-  { nameEn: 'Khair', nameNe: 'खयर' },
-  { nameEn: 'Saj', nameNe: 'साज' },
-  { nameEn: 'Karma', nameNe: 'कर्मा' },
-  { nameEn: 'Simal', nameNe: 'सिमल' },
-  { nameEn: 'Bhellar', nameNe: 'भेल्लर' },
-  { nameEn: 'Jamun', nameNe: 'जामुन' },
-  { nameEn: 'Botdhangero', nameNe: 'बोटधँगेरो' },
-  { nameEn: 'Bakaino', nameNe: 'बकाइनो' },
-  { nameEn: 'Siris', nameNe: 'सिरिस' },
-  { nameEn: 'Toon', nameNe: 'टुनी' },
-  { nameEn: 'Teak', nameNe: 'टिक' },
-  { nameEn: 'Eucalyptus', nameNe: 'मसला' },
-  { nameEn: 'Kadam', nameNe: 'कदम' },
-  { nameEn: 'Uttis', nameNe: 'उत्तिस' },
-  { nameEn: 'Chilaune', nameNe: 'चिलाउने' },
-  { nameEn: 'Chir pine', nameNe: 'खोटे सल्ला' },
-];
+export const SPECIES: readonly LocalizedName[] = speciesTable;
 
 const SPECIES_BY_NAME = new Map(
   SPECIES.flatMap((species) =>

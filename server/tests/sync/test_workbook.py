@@ -56,6 +56,12 @@ def test_headers_and_item_names_follow_the_language(admin_phone: Phone, catalog:
     assert (header[0], row[4]) == ("बिल नं.", "वन प्रवेश टिकट × 4")
 
 
+def test_a_listed_species_follows_the_language(admin_phone: Phone, catalog: Catalog) -> None:
+    rows = list(download_workbook(admin_phone, language="ne")["काठ मौज्दात"].values)
+
+    assert (rows[1][1], rows[-2][0]) == ("साल", "साल")
+
+
 @pytest.mark.parametrize(
     "text", ["=1+1", "+1", "@SUM(A1)", "{=A1}", "http://example.com", "<r></r></is><f>1</f></r>"]
 )

@@ -21,6 +21,7 @@ import {
   StateView,
   Text,
 } from '@/design-system';
+import { getSpeciesName } from '@/domain/species';
 import { useFormatter, useTranslation } from '@/i18n';
 import { ApiError } from '@/services/api/api-client';
 import {
@@ -86,7 +87,7 @@ function ItemBody({ item }: { item: AttentionItem }): ReactElement {
         <ShortcutRow
           icon="forest-outline"
           title={t('attention.openChhapan', { markNo: details.markNo })}
-          detail={details.species}
+          detail={getSpeciesName(details.species, formatter.language)}
           onPress={() => router.navigate(`/chhapans/${details.chhapanId}`)}
         />
       )}

@@ -20,6 +20,7 @@ from salpat.core.schema import MIN_INSTANT
 from salpat.reports.models import Language
 from salpat.reports.scope import ReportScope
 from salpat.reports.workbook.sheet import CellType, CellValue, Column, Sheet, create_summed_columns
+from salpat.reports.workbook.species import get_species_name
 
 STOCK_COLUMNS = [
     *create_summed_columns(CellType.QUANTITY, "opening_cft", "sold_cft", "remaining_cft"),
@@ -50,7 +51,7 @@ def write_timber(
         (
             (
                 stock.chhapan.mark_no,
-                stock.chhapan.species,
+                get_species_name(stock.chhapan.species, language),
                 *sum_stocks([stock]),
                 get_remark(sheet, stock, scope),
             )
@@ -65,7 +66,7 @@ def write_timber(
             *STOCK_COLUMNS,
         ],
         (
-            (group[0].chhapan.species, len(group), *sum_stocks(group))
+            (get_species_name(group[0].chhapan.species, language), len(group), *sum_stocks(group))
             for group in stocks_by_species.values()
         ),
     )
