@@ -47,7 +47,8 @@ export class EntityRepository<Type extends EntityType> {
     );
     if (changedFields.length === 0) return;
     const changes = Object.fromEntries(changedFields);
-    const data = { ...edit, entityType: this.entityType, changes };
+    // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- tsc cannot narrow `Type` to one member of `Edit`.
+    const data = { ...edit, entityType: this.entityType, changes } as Edit;
     this.context.outbox.save({ type: 'edit', data });
   }
 
