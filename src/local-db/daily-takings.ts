@@ -20,8 +20,9 @@ function matchesFilter({ clerkUid, type }: BillGroup, filter: TakingsFilter): bo
 /** Running sums of one business date's bills, so that a new bill costs no pass over the day. */
 export class DailyTakings {
   private readonly billsById = new Map<string, BillGroup & Pick<Bill, 'total'>>();
-  /** One sum for each clerk and bill type. */
+  /** One sum for each clerk and bill type, without the bills in `voidedBillIds`. */
   private readonly sumsByGroup = new Map<string, BillGroup & Takings>();
+  private voidedBillIds: ReadonlySet<string> = new Set();
 
   constructor(readonly businessDate: string) {}
 
@@ -29,26 +30,33 @@ export class DailyTakings {
   addBill({ id, clerkUid, type, total }: Bill): void {
     if (this.billsById.has(id)) return;
     this.billsById.set(id, { clerkUid, type, total });
-    const key = `${clerkUid}/${type}`;
-    const sum = this.sumsByGroup.get(key) ?? { clerkUid, type, totalPaisa: 0, billCount: 0 };
-    sum.totalPaisa += total;
-    sum.billCount += 1;
-    this.sumsByGroup.set(key, sum);
+    if (!this.voidedBillIds.has(id)) this.adjustSum(id, 1);
   }
 
+  /** `voidedBillIds` is read only when it is another object than at the last call. */
   calculateTakings(filter: TakingsFilter, voidedBillIds: ReadonlySet<string>): Takings {
+    if (voidedBillIds !== this.voidedBillIds) {
+      for (const billId of this.voidedBillIds) this.adjustSum(billId, 1);
+      for (const billId of voidedBillIds) this.adjustSum(billId, -1);
+      this.voidedBillIds = voidedBillIds;
+    }
     const takings = { totalPaisa: 0, billCount: 0 };
     for (const sum of this.sumsByGroup.values()) {
       if (!matchesFilter(sum, filter)) continue;
       takings.totalPaisa += sum.totalPaisa;
       takings.billCount += sum.billCount;
     }
-    for (const billId of voidedBillIds) {
-      const bill = this.billsById.get(billId);
-      if (bill === undefined || !matchesFilter(bill, filter)) continue;
-      takings.totalPaisa -= bill.total;
-      takings.billCount -= 1;
-    }
     return takings;
+  }
+
+  private adjustSum(billId: string, sign: 1 | -1): void {
+    const bill = this.billsById.get(billId);
+    if (bill === undefined) return;
+    const { clerkUid, type, total } = bill;
+    const key = `${clerkUid}/${type}`;
+    const sum = this.sumsByGroup.get(key) ?? { clerkUid, type, totalPaisa: 0, billCount: 0 };
+    sum.totalPaisa += sign * total;
+    sum.billCount += sign;
+    this.sumsByGroup.set(key, sum);
   }
 }
