@@ -15,6 +15,7 @@ export function ClosingListScreen(): ReactElement {
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
   const { closings, status } = useClosingHistory();
+  const isOffline = status.state === 'offline';
   return (
     <Screen
       title={t('closings.title')}
@@ -28,10 +29,10 @@ export function ClosingListScreen(): ReactElement {
         />
       }
     >
-      {closings.length === 0 && status.state === 'complete' ? (
+      {closings.length === 0 && (isOffline || status.state === 'complete') ? (
         <StateView
           icon="cash-register"
-          title={t('closings.empty.title')}
+          title={t(isOffline ? 'closings.empty.offlineTitle' : 'closings.empty.title')}
           message={t('closings.empty.message')}
         />
       ) : (

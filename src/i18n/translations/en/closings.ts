@@ -2,7 +2,8 @@ export const closings = {
   title: 'Day closings',
   empty: {
     title: 'No closings yet',
-    message: 'After the last sale, count the cash and close the day.',
+    offlineTitle: 'No closings on this phone',
+    message: 'After the last sale, count the cash and close the day. It needs no internet.',
   },
   history: {
     more: 'Show older closings',
