@@ -1,5 +1,5 @@
 import { formatBillNumber, parseBillNumber } from '@/domain/bill-number';
-import { type Bill, mergePrintProgress, type PrintProgress, type Sale } from '@/domain/bills';
+import { type Bill, mergePrintProgress, type PrintProgress } from '@/domain/bills';
 import { getBusinessDate } from '@/domain/business-date';
 import type { Accepted } from '@/services/api/wire-format';
 
@@ -116,22 +116,6 @@ export class BillRepository {
       for (const bill of this.listByDate(businessDate)) this.dailyTakings.addBill(bill);
     }
     return this.dailyTakings;
-  }
-
-  /** Returns the bills of any date whose stored text contains `substring`, such as an id. */
-  listContaining(substring: string): Bill[] {
-    const pendingBills = this.context.outbox
-      .listRecords('bill')
-      .filter((bill) => JSON.stringify(bill).includes(substring));
-    return overlayRows<Bill>(this.table.listContaining(substring), pendingBills);
-  }
-
-  listSalesByCustomer(customerId: string): Sale[] {
-    return this.listContaining(customerId).filter((bill) => bill.type === 'sale');
-  }
-
-  listSalesByChhapan(chhapanId: string): Sale[] {
-    return this.listContaining(chhapanId).filter((bill) => bill.type === 'sale');
   }
 
   savePrintProgress(id: string, progress: PrintProgress): void {

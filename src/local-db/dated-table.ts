@@ -45,10 +45,6 @@ export class DatedTable<TableRow extends Row> {
     return this.getPartition(date).list();
   }
 
-  listContaining(substring: string): TableRow[] {
-    return this.listDates().flatMap((date) => this.getPartition(date).listContaining(substring));
-  }
-
   /** Looks `id` up in each date's partition: one read a date. */
   find(id: string): TableRow | undefined {
     for (const date of this.listDates()) {

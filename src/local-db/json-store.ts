@@ -37,6 +37,10 @@ export class JsonStore {
     return this.keys.getKeys(partition).has(`${partition}/${id}`);
   }
 
+  containsText(partition: string, id: string, substring: string): boolean {
+    return this.storage.getString(`${partition}/${id}`)?.includes(substring) ?? false;
+  }
+
   /** An unreadable value reads as absent and stays in storage. */
   read<Value>(partition: string, id: string, hasShape: ShapeCheck): Value | undefined {
     return parseObject<Value>(this.storage.getString(`${partition}/${id}`), hasShape);

@@ -8,6 +8,7 @@ export interface Row {
 /** The rows of one partition. `get` reads a single value; `list` loads and caches them all. */
 export class RecordTable<TableRow extends Row> {
   private cachedRows: Map<string, TableRow> | null = null;
+  private version = 0;
 
   constructor(
     private readonly store: JsonStore,
@@ -36,6 +37,16 @@ export class RecordTable<TableRow extends Row> {
     return this.store.readRows(this.partition, this.hasShape, substring);
   }
 
+  /** Checks the row's JSON text, without parsing it. */
+  containsText(id: string, substring: string): boolean {
+    return this.store.containsText(this.partition, id, substring);
+  }
+
+  /** Returns a number that grows with each `put` and `remove`. */
+  getVersion(): number {
+    return this.version;
+  }
+
   listIds(): string[] {
     return this.store.listIds(this.partition);
   }
@@ -43,11 +54,13 @@ export class RecordTable<TableRow extends Row> {
   put(row: TableRow): void {
     this.store.write(this.partition, row.id, row);
     this.cachedRows?.set(row.id, row);
+    this.version += 1;
   }
 
   remove(id: string): void {
     this.store.remove(this.partition, id);
     this.cachedRows?.delete(id);
+    this.version += 1;
   }
 
   clearCache(): void {

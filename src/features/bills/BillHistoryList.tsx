@@ -1,12 +1,12 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { StateView } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import type { LocalDatabase } from '@/local-db/local-database';
-import { useDatabaseQuery } from '@/store/database-hooks';
+import type { BillCriteria } from '@/local-db/bill-scanner';
 
 import { BillList } from './BillList';
 import { mergeBills } from './listed-bills';
+import { useBillScan } from './use-bill-scan';
 import { useServerBills } from './use-server-bills';
 
 interface BillHistoryListProps {
@@ -15,6 +15,17 @@ interface BillHistoryListProps {
   header?: ReactElement;
   /** What makes a sale appear here. */
   emptyMessage?: string;
+}
+
+function createCriteria(entityId: string, isCustomerId: boolean): BillCriteria {
+  return {
+    substring: entityId,
+    matchesBill: (bill) =>
+      bill.type === 'sale' &&
+      (isCustomerId
+        ? bill.customerId === entityId
+        : bill.lines.some(({ chhapanId }) => chhapanId === entityId)),
+  };
 }
 
 /** The sales of a customer or chhapan, newest first, for a `Screen` with `body="list"`. */
@@ -26,24 +37,19 @@ export function BillHistoryList({
   const { t } = useTranslation();
   const isCustomerFilter = 'customerId' in filter;
   const entityId = isCustomerFilter ? filter.customerId : filter.chhapanId;
-  const localSales = useDatabaseQuery(
-    ['bills'],
-    useCallback(
-      ({ bills }: LocalDatabase) =>
-        isCustomerFilter ? bills.listSalesByCustomer(entityId) : bills.listSalesByChhapan(entityId),
-      [isCustomerFilter, entityId],
-    ),
+  const scan = useBillScan(
+    useMemo(() => createCriteria(entityId, isCustomerFilter), [entityId, isCustomerFilter]),
   );
   const history = useServerBills(filter);
   const listedBills = useMemo(
-    () => mergeBills(localSales, history.serverBills),
-    [localSales, history.serverBills],
+    () => mergeBills(scan.bills, history.serverBills),
+    [scan.bills, history.serverBills],
   );
 
   return (
     <BillList
       listedBills={listedBills}
-      history={history}
+      paging={scan.state === 'loading' ? scan : history}
       hasDayTitles
       header={header}
       emptyState={

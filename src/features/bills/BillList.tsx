@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { PagingStatus } from '@/components/paging-status';
 import { PagingFooter } from '@/components/PagingFooter';
 import { CardList } from '@/design-system';
 import { useFormatter } from '@/i18n';
@@ -7,21 +8,20 @@ import { useToday } from '@/store/time-hooks';
 
 import { BillRow } from './BillRow';
 import type { ListedBill } from './listed-bills';
-import type { ServerBills } from './use-server-bills';
 
 interface BillListProps {
   listedBills: ListedBill[];
-  history: ServerBills;
+  paging: PagingStatus;
   hasDayTitles: boolean;
   header?: ReactElement;
   scrollResetKey?: string;
-  /** Shown only when the server has no more bills to add. */
+  /** Shown only when no more bills can load. */
   emptyState: ReactElement;
 }
 
 export function BillList({
   listedBills,
-  history,
+  paging,
   hasDayTitles,
   header,
   scrollResetKey,
@@ -39,9 +39,9 @@ export function BillList({
         hasDayTitles ? ({ bill }) => formatRelativeDate(bill.createdAt, today) : undefined
       }
       ListHeaderComponent={header}
-      ListEmptyComponent={history.state === 'complete' ? emptyState : null}
-      ListFooterComponent={<PagingFooter status={history} keyPrefix="bills.history" />}
-      onEndReached={history.state === 'partial' ? history.fetchMore : undefined}
+      ListEmptyComponent={paging.state === 'complete' ? emptyState : null}
+      ListFooterComponent={<PagingFooter status={paging} keyPrefix="bills.history" />}
+      onEndReached={paging.state === 'partial' ? paging.fetchMore : undefined}
     />
   );
 }

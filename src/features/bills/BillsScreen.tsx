@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { goBack } from '@/components/navigation';
 import { StandardStateView } from '@/components/StandardStateView';
@@ -7,15 +7,12 @@ import { parseBillNumber } from '@/domain/bill-number';
 import { addDaysToDate } from '@/domain/business-date';
 import { normalizeSearchText } from '@/domain/text';
 import { useFormatter, useTranslation } from '@/i18n';
-import type { LocalDatabase } from '@/local-db/local-database';
 import { RETENTION_DAYS } from '@/local-db/prune';
 import { useServices } from '@/store/app-context';
-import { useDatabaseQuery } from '@/store/database-hooks';
 import { useToday } from '@/store/time-hooks';
 
-import { createBillMatcher } from './bill-search';
 import { BillList } from './BillList';
-import { BILL_FILTERS, type BillFilter, filterBills } from './listed-bills';
+import { BILL_FILTERS, type BillFilter } from './listed-bills';
 import { RECENT_PERIOD, usePeriodBills } from './use-period-bills';
 
 export function BillsScreen(): ReactElement {
@@ -31,18 +28,7 @@ export function BillsScreen(): ReactElement {
   // A whole bill number names its own day.
   const period = parseBillNumber(query.toUpperCase())?.businessDate ?? chosenPeriod;
   const isRecent = period === RECENT_PERIOD;
-  const { periodBills, history } = usePeriodBills(period);
-  const filteredBills = useDatabaseQuery(
-    ['voids', 'outbox'],
-    useCallback(
-      (database: LocalDatabase) => filterBills(database, periodBills, filter),
-      [periodBills, filter],
-    ),
-  );
-  const listedBills = useMemo(() => {
-    const matchesQuery = createBillMatcher(query);
-    return filteredBills.filter(({ bill }) => matchesQuery(bill));
-  }, [filteredBills, query]);
+  const { listedBills, paging } = usePeriodBills(period, filter, query);
 
   async function pickDay(): Promise<void> {
     const date = await datePicker.pickDate({ date: isRecent ? today : period, maximumDate: today });
@@ -55,9 +41,10 @@ export function BillsScreen(): ReactElement {
     { value: addDaysToDate(today, -1), label: t('common.days.yesterday') },
     { value: RECENT_PERIOD, label: recentLabel },
   ];
+  const hasFinalCount = paging.state === 'complete' && listedBills.length > 0;
   const subtitleParts = [
     isRecent ? recentLabel : formatDate(period),
-    listedBills.length > 0 && t('common.counts.bills', { count: listedBills.length }),
+    hasFinalCount && t('common.counts.bills', { count: listedBills.length }),
   ];
   const showRecentAction =
     period === chosenPeriod && !isRecent
@@ -119,10 +106,10 @@ export function BillsScreen(): ReactElement {
       <SearchField label={t('bills.search')} value={queryText} onChangeText={setQueryText} />
       <BillList
         listedBills={listedBills}
-        history={history}
+        paging={paging}
         hasDayTitles={isRecent}
         header={header}
-        scrollResetKey={`${period}/${query}`}
+        scrollResetKey={`${period}/${filter}/${query}`}
         emptyState={emptyState}
       />
     </Screen>

@@ -10,7 +10,7 @@ import {
 import { useOffice } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
 
-export interface ServerBills extends PagingStatus {
+interface ServerBills extends PagingStatus {
   serverBills: ServerBill[];
 }
 
