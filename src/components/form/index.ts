@@ -18,6 +18,6 @@ export {
   createQuantitySchema,
   createTextSchema,
 } from './schemas';
-export { useEntityForm } from './use-entity-form';
+export { type EntityForm, useEntityForm } from './use-entity-form';
 export { useSchemaForm } from './use-schema-form';
 export { createValidationMessage, useValidationText } from './validation-message';

@@ -25,7 +25,7 @@ interface EntityFormOptions<Type extends EntityType, Input> {
   savedMessage: string;
 }
 
-interface EntityForm<Input extends FieldValues, Fields> extends UseFormReturn<
+export interface EntityForm<Input extends FieldValues, Fields> extends UseFormReturn<
   Input,
   unknown,
   Fields

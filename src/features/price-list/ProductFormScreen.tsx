@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -9,78 +8,45 @@ import {
   FormStepper,
   FormSwitchRow,
   FormTextField,
-  useEntityForm,
 } from '@/components/form';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { Card, ListGroup } from '@/design-system';
-import { type Product, PRODUCT_KINDS, type ProductKind, UNITS } from '@/domain/catalog';
+import { PRODUCT_KINDS, type ProductKind, UNITS } from '@/domain/catalog';
 import { LIMITS } from '@/domain/limits';
-import { useFormatter, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
 
 import { FieldPair } from './FieldPair';
-import { replacePrefill } from './form-values';
 import { KindField } from './KindField';
-import {
-  createNewProductValues,
-  createProductValues,
-  type ProductFormValues,
-  productSchema,
-} from './product-form';
+import { createNewProductValues, createProductValues, productSchema } from './product-form';
+import { usePriceListForm } from './use-price-list-form';
 
 export function ProductFormScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, starter } = useLocalSearchParams<{ id?: string; starter?: string }>();
-  const { database } = useOffice();
-  const product = id ? database.products.get(id) : undefined;
-  if (id && !product) return <NotFoundScreen title={t('priceList.products.editTitle')} />;
-  const starterKind = PRODUCT_KINDS.find((kind) => kind === starter);
-  return <ProductForm product={product} starterKind={starterKind} />;
-}
-
-interface ProductFormProps {
-  product: Product | undefined;
-  starterKind: ProductKind | undefined;
-}
-
-function ProductForm({ product, starterKind }: ProductFormProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { database } = useOffice();
-  const isStarter = starterKind !== undefined;
-
-  function createPrefill(kind: ProductKind): ProductFormValues {
-    if (product) return { ...createProductValues(product, formatter), kind };
-    return createNewProductValues(kind, isStarter);
-  }
-
-  const { control, getValues, handleSubmit, reset, saveFields } = useEntityForm({
-    repository: database.products,
-    entityId: product?.id ?? null,
+  const { mode, changeKind, control, handleSubmit, resetField, saveFields } = usePriceListForm({
+    repository: useOffice().database.products,
+    kinds: PRODUCT_KINDS,
     schema: productSchema,
-    defaultValues: createPrefill(product?.kind ?? starterKind ?? 'grass'),
-    savedMessage: t('priceList.saved'),
+    createValues: createProductValues,
+    createNewValues: createNewProductValues,
   });
   const [kind, unit] = useWatch({ control, name: ['kind', 'unit'] });
+  const title = t(`priceList.products.${mode === 'edit' ? 'editTitle' : 'newTitle'}`);
+  if (mode === 'notFound') return <NotFoundScreen title={t('priceList.title')} />;
 
-  function changeKind(nextKind: ProductKind): void {
-    if (nextKind === kind) return;
-    const nextPrefill = createPrefill(nextKind);
-    const values = replacePrefill(getValues(), createPrefill(kind), nextPrefill);
+  function changeProductKind(nextKind: ProductKind): void {
     // Only grass shows `purjiValidDays`, and an invalid hidden value would block saving.
-    reset({ ...values, purjiValidDays: nextPrefill.purjiValidDays }, { keepDefaultValues: true });
+    if (nextKind !== 'grass') resetField('purjiValidDays');
+    changeKind(nextKind);
   }
 
   return (
-    <FormScreen
-      title={t(product ? 'priceList.products.editTitle' : 'priceList.products.newTitle')}
-      onSave={handleSubmit(saveFields)}
-    >
+    <FormScreen title={title} onSave={handleSubmit(saveFields)}>
       <KindField
         kinds={PRODUCT_KINDS}
         value={kind}
         getKindName={(option) => t(`common.productKinds.${option}`)}
-        onChange={changeKind}
+        onChange={changeProductKind}
       />
       <FormTextField control={control} name="nameNe" label={t('priceList.form.nameNe')} />
       <FormTextField control={control} name="nameEn" label={t('priceList.form.nameEn')} />
@@ -95,7 +61,7 @@ function ProductForm({ product, starterKind }: ProductFormProps): ReactElement {
           control={control}
           name="unitPrice"
           label={t('priceList.products.price', { unit: t(`common.units.${unit}`) })}
-          autoFocus={isStarter}
+          autoFocus={mode === 'starter'}
         />
         <FormAmountField
           control={control}

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -8,70 +7,38 @@ import {
   FormStepper,
   FormSwitchRow,
   FormTextField,
-  useEntityForm,
 } from '@/components/form';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { Card, ListGroup, SectionHeader } from '@/design-system';
-import { TICKET_KINDS, type TicketKind, type TicketType } from '@/domain/catalog';
+import { TICKET_KINDS } from '@/domain/catalog';
 import { LIMITS } from '@/domain/limits';
-import { useFormatter, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
 
 import { FieldPair } from './FieldPair';
-import { replacePrefill } from './form-values';
 import { KindField } from './KindField';
 import {
   createNewTicketTypeValues,
   createTicketTypeValues,
-  type TicketTypeFormValues,
   ticketTypeSchema,
 } from './ticket-type-form';
+import { usePriceListForm } from './use-price-list-form';
 
 export function TicketTypeFormScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, starter } = useLocalSearchParams<{ id?: string; starter?: string }>();
-  const { database } = useOffice();
-  const ticketType = id ? database.ticketTypes.get(id) : undefined;
-  if (id && !ticketType) return <NotFoundScreen title={t('priceList.tickets.editTitle')} />;
-  const starterKind = TICKET_KINDS.find((kind) => kind === starter);
-  return <TicketTypeForm ticketType={ticketType} starterKind={starterKind} />;
-}
-
-interface TicketTypeFormProps {
-  ticketType: TicketType | undefined;
-  starterKind: TicketKind | undefined;
-}
-
-function TicketTypeForm({ ticketType, starterKind }: TicketTypeFormProps): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { database } = useOffice();
-  const isStarter = starterKind !== undefined;
-
-  function createPrefill(kind: TicketKind): TicketTypeFormValues {
-    if (ticketType) return { ...createTicketTypeValues(ticketType, formatter), kind };
-    return createNewTicketTypeValues(kind, isStarter);
-  }
-
-  const { control, getValues, handleSubmit, reset, saveFields } = useEntityForm({
-    repository: database.ticketTypes,
-    entityId: ticketType?.id ?? null,
+  const { mode, changeKind, control, handleSubmit, saveFields } = usePriceListForm({
+    repository: useOffice().database.ticketTypes,
+    kinds: TICKET_KINDS,
     schema: ticketTypeSchema,
-    defaultValues: createPrefill(ticketType?.kind ?? starterKind ?? 'elephant_ride'),
-    savedMessage: t('priceList.saved'),
+    createValues: createTicketTypeValues,
+    createNewValues: createNewTicketTypeValues,
   });
   const kind = useWatch({ control, name: 'kind' });
-
-  function changeKind(nextKind: TicketKind): void {
-    const values = replacePrefill(getValues(), createPrefill(kind), createPrefill(nextKind));
-    reset(values, { keepDefaultValues: true });
-  }
+  const title = t(`priceList.tickets.${mode === 'edit' ? 'editTitle' : 'newTitle'}`);
+  if (mode === 'notFound') return <NotFoundScreen title={t('priceList.title')} />;
 
   return (
-    <FormScreen
-      title={t(ticketType ? 'priceList.tickets.editTitle' : 'priceList.tickets.newTitle')}
-      onSave={handleSubmit(saveFields)}
-    >
+    <FormScreen title={title} onSave={handleSubmit(saveFields)}>
       <KindField
         kinds={TICKET_KINDS}
         value={kind}
@@ -89,7 +56,7 @@ function TicketTypeForm({ ticketType, starterKind }: TicketTypeFormProps): React
           control={control}
           name="priceAdult"
           label={t('priceList.tickets.priceAdult')}
-          autoFocus={isStarter}
+          autoFocus={mode === 'starter'}
         />
         <FormAmountField
           control={control}

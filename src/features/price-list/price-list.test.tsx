@@ -190,3 +190,10 @@ it('does not open for a clerk', async () => {
 
   expect(screen.queryByRole('button', { name: 'Add product' })).toBeNull();
 });
+
+it('offers no form for a product that the phone does not hold', async () => {
+  const { t } = await renderApp({ signInAs: 'admin', route: '/product-form?id=unknown' });
+
+  expect(screen.getByText(t('common.states.notFound.title'))).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});

@@ -42,7 +42,7 @@ export const productSchema = z.pipe(
   })),
 );
 
-export type ProductFormValues = z.input<typeof productSchema>;
+type ProductFormValues = z.input<typeof productSchema>;
 
 export function createProductValues(
   product: ProductFields,

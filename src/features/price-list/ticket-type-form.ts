@@ -34,7 +34,7 @@ export const ticketTypeSchema = z.object({
   active: z.boolean(),
 });
 
-export type TicketTypeFormValues = z.input<typeof ticketTypeSchema>;
+type TicketTypeFormValues = z.input<typeof ticketTypeSchema>;
 
 export function createTicketTypeValues(
   ticketType: TicketTypeFields,
