@@ -8,7 +8,7 @@ import {
   FormTextField,
   useSchemaForm,
 } from '@/components/form';
-import { goBack } from '@/components/navigation';
+import { goBack, useDiscardGuard } from '@/components/navigation';
 import { Button, HeroCard, Screen, Text } from '@/design-system';
 import { formatBillNumber } from '@/domain/bill-number';
 import { convertToLatinDigits } from '@/domain/digits';
@@ -35,7 +35,11 @@ export function CreateOfficeScreen(): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
   const { isPending, runRequest } = useAccountRequest();
-  const { control, handleSubmit, setError } = useSchemaForm(officeSchema, { name: '', code: '' });
+  const { control, formState, handleSubmit, setError } = useSchemaForm(officeSchema, {
+    name: '',
+    code: '',
+  });
+  useDiscardGuard(formState.isDirty);
   const typedCode = officeSchema.shape.code.safeParse(useWatch({ control, name: 'code' }));
 
   async function enterOffice(api: ApiClient, fields: z.output<typeof officeSchema>): Promise<void> {

@@ -1,25 +1,26 @@
-import { createTestIdToken } from '@dev/sign-in/test-logins';
 import { buildSale } from '@test/factories';
-import { act, advanceTime, fireEvent, press, renderApp, screen } from '@test/render-app';
-import { createTestDevice, type TestDevice } from '@test/test-device';
+import {
+  act,
+  advanceTime,
+  fillFields,
+  fireEvent,
+  press,
+  renderApp,
+  screen,
+} from '@test/render-app';
+import { createCallbackQuery, signInThroughBrowser } from '@test/sign-in';
+import { createTestDevice } from '@test/test-device';
 import { createTestOffice } from '@test/test-office';
 
-function createCallbackQuery(googleUrl: string, email: string): string {
-  const { searchParams } = new URL(googleUrl);
-  const idToken = createTestIdToken({ email, name: 'Maya' }, searchParams.get('nonce') ?? '');
-  return `id_token=${idToken}&state=${searchParams.get('state')}`;
-}
-
-async function signIn(device: TestDevice, email: string) {
-  device.services.authBrowser.openAuthSession = async (url, returnUrl) =>
-    `${returnUrl}?${createCallbackQuery(url, email)}`;
-  await press('Sign in with Google');
+async function fillOfficeForm(code: string): Promise<void> {
+  await press(/Create an office/);
+  await fillFields({ 'Office name': 'Kumroj Forest', 'Office code': code });
 }
 
 it('takes an invited clerk straight to Sell', async () => {
   const { device } = await renderApp({ signInAs: null });
 
-  await signIn(device, 'clerk1@example.com');
+  await signInThroughBrowser(device, 'clerk1@example.com');
 
   expect(screen.getByRole('tab', { name: 'Sell' })).toBeSelected();
 });
@@ -27,7 +28,7 @@ it('takes an invited clerk straight to Sell', async () => {
 it('takes a guard to Scan, with no selling tabs', async () => {
   const { device } = await renderApp({ signInAs: null });
 
-  await signIn(device, 'guard@example.com');
+  await signInThroughBrowser(device, 'guard@example.com');
 
   expect(screen.getByRole('tab', { name: 'Scan' })).toBeSelected();
   expect(screen.queryByRole('tab', { name: 'Sell' })).toBeNull();
@@ -44,7 +45,7 @@ it('switches language before sign-in', async () => {
 it('asks for the internet when the server cannot be reached', async () => {
   const { device, t } = await renderApp({ signInAs: null, isOnline: false });
 
-  await signIn(device, 'clerk1@example.com');
+  await signInThroughBrowser(device, 'clerk1@example.com');
 
   expect(screen.getByText(t('auth.errors.offline'))).toBeOnTheScreen();
 });
@@ -58,6 +59,17 @@ it('sends no token to the server when the state does not match', async () => {
 
   expect(screen.getByText(t('auth.errors.incomplete'))).toBeOnTheScreen();
   expect(api.requests).toEqual([]);
+});
+
+it('opens Google once on a double tap', async () => {
+  const { device } = await renderApp({ signInAs: null });
+  const openAuthSession = jest.fn(async () => null);
+  device.services.authBrowser.openAuthSession = openAuthSession;
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in with Google' }));
+  await press('Sign in with Google');
+
+  expect(openAuthSession).toHaveBeenCalledTimes(1);
 });
 
 it('finishes from the callback link after Android stopped the app', async () => {
@@ -75,27 +87,46 @@ it('finishes from the callback link after Android stopped the app', async () => 
 });
 
 it('makes a new account the admin of the office that it creates', async () => {
-  const { device, app } = await renderApp({ signInAs: null });
-  await signIn(device, 'new@example.com');
+  const { device, app, t } = await renderApp({ signInAs: null });
+  await signInThroughBrowser(device, 'new@example.com');
 
-  await press(/Create an office/);
-  fireEvent.changeText(screen.getByLabelText('Office name'), 'Kumroj Forest');
-  fireEvent.changeText(screen.getByLabelText('Office code'), ' kumr ');
+  await fillOfficeForm(' kumr ');
   await press('Create office');
 
   expect(app.sessionStore.getState().session).toMatchObject({
     officeCode: 'KUMR',
     staff: { role: 'admin' },
   });
+  expect(screen.getByRole('tab', { name: 'Sell' })).toBeSelected();
+  expect(screen.queryByText(t('common.discardChanges.title'))).toBeNull();
+});
+
+it('requests one office on a double tap', async () => {
+  const { device, api } = await renderApp({ signInAs: null });
+  await signInThroughBrowser(device, 'new@example.com');
+  await fillOfficeForm('KUMR');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create office' }));
+  await press('Create office');
+
+  expect(api.requests.filter(({ path }) => path === '/offices')).toHaveLength(1);
+});
+
+it('asks before discarding a filled office form', async () => {
+  const { device, t } = await renderApp({ signInAs: null });
+  await signInThroughBrowser(device, 'new@example.com');
+  await fillOfficeForm('KUMR');
+
+  await press('Back');
+
+  expect(screen.getByText(t('common.discardChanges.title'))).toBeOnTheScreen();
 });
 
 it('shows under the field that another office has the code', async () => {
   const { device, t } = await renderApp({ signInAs: null });
-  await signIn(device, 'new@example.com');
+  await signInThroughBrowser(device, 'new@example.com');
 
-  await press(/Create an office/);
-  fireEvent.changeText(screen.getByLabelText('Office name'), 'Kumroj Forest');
-  fireEvent.changeText(screen.getByLabelText('Office code'), 'BAGH');
+  await fillOfficeForm('BAGH');
   await press('Create office');
 
   expect(screen.getByText(t('auth.create.codeTaken'))).toBeOnTheScreen();
@@ -103,7 +134,7 @@ it('shows under the field that another office has the code', async () => {
 
 it('enters the office once the awaited invitation exists', async () => {
   const { device, office } = await renderApp({ signInAs: null });
-  await signIn(device, 'new@example.com');
+  await signInThroughBrowser(device, 'new@example.com');
   await press(/I am waiting for an invitation/);
 
   office.addStaff({ email: 'new@example.com', role: 'clerk' });
@@ -119,7 +150,7 @@ it('lets a member of several offices choose one', async () => {
     .addStaff({ email: 'clerk1@example.com', role: 'guard' });
   const device = createTestDevice(testOffice.api);
   const { app } = await renderApp({ signInAs: null, testOffice, device });
-  await signIn(device, 'clerk1@example.com');
+  await signInThroughBrowser(device, 'clerk1@example.com');
 
   await press(/Kumroj Forest/);
 

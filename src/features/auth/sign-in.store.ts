@@ -10,19 +10,28 @@ import { createSignInClient, startSession } from '@/store/start-session';
 import { type CallbackParameters, consumeVerifier, openGoogleSignIn } from './google-sign-in';
 
 interface SignInState {
+  isBrowserOpen: boolean;
   isVerifying: boolean;
   errorKey: TranslationKey | null;
 }
 
-export const useSignInStore = create<SignInState>(() => ({ isVerifying: false, errorKey: null }));
+export const useSignInStore = create<SignInState>(() => ({
+  isBrowserOpen: false,
+  isVerifying: false,
+  errorKey: null,
+}));
 
 export async function startSignIn(app: AppContainer): Promise<void> {
-  useSignInStore.setState({ errorKey: null });
+  // A second request would replace the stored `state` that the open browser's reply must match.
+  if (useSignInStore.getState().isBrowserOpen) return;
+  useSignInStore.setState({ isBrowserOpen: true, errorKey: null });
   try {
     const parameters = await openGoogleSignIn(app.services);
     if (parameters !== null) await completeSignIn(app, parameters);
   } catch {
     useSignInStore.setState({ errorKey: 'auth.errors.browser' });
+  } finally {
+    useSignInStore.setState({ isBrowserOpen: false });
   }
 }
 

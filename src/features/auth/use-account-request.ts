@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { showErrorToast } from '@/components/error-messages';
 import { useTranslation } from '@/i18n';
@@ -16,10 +16,13 @@ export function useAccountRequest(): AccountRequest {
   const { t } = useTranslation();
   const { services, sessionStore } = useApp();
   const [isPending, setIsPending] = useState(false);
+  // Both taps of a double tap can run before `isPending` is rendered.
+  const isRequestActive = useRef(false);
 
   async function runRequest(request: (api: ApiClient) => Promise<void>): Promise<void> {
     const { account, endSession } = sessionStore.getState();
-    if (isPending || account === null) return;
+    if (isRequestActive.current || account === null) return;
+    isRequestActive.current = true;
     setIsPending(true);
     try {
       await request(createSignInClient(services, account.token));
@@ -27,6 +30,7 @@ export function useAccountRequest(): AccountRequest {
       if (error instanceof ApiError && error.isRefusal) await endSession('expired');
       else showErrorToast(t, error);
     } finally {
+      isRequestActive.current = false;
       setIsPending(false);
     }
   }
