@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type IconName, SkeletonList, StateView } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import type { LocalDatabase } from '@/local-db/local-database';
-import { useDatabaseQuery } from '@/store/database-hooks';
+import { useLastSyncAt } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
 import { useSyncStatus } from '@/store/time-hooks';
 
@@ -16,16 +15,12 @@ interface EmptyPriceListViewProps {
   icon: IconName;
 }
 
-function queryHasSynced(database: LocalDatabase): boolean {
-  return database.metadata.get('lastSyncAt') !== undefined;
-}
-
 /** Before the first sync, an empty price list may only mean that it has not arrived. */
 export function EmptyPriceListView({ area, icon }: EmptyPriceListViewProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useOffice();
   const canEditPrices = usePermission('manageOffice');
-  const hasSynced = useDatabaseQuery(['metadata'], queryHasSynced);
+  const hasSynced = useLastSyncAt() !== undefined;
   const { isOnline, isSyncing, failure } = useSyncStatus();
 
   if (!hasSynced) {

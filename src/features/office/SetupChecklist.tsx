@@ -16,7 +16,7 @@ import {
 } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/app-context';
-import { useDatabaseQuery } from '@/store/database-hooks';
+import { useDatabaseQuery, useLastSyncAt } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
 
 import { querySetupState } from './setup-state';
@@ -41,9 +41,11 @@ export function SetupChecklist(): ReactElement | null {
     ['product', 'ticketType', 'staff', 'metadata'],
     querySetupState,
   );
+  // Until the first sync ends, an established office looks like a new one.
+  const hasSynced = useLastSyncAt() !== undefined;
   const isDone = { prices: hasPrices, printer: hasPrinter, staff: hasStaff };
   const nextStep = STEPS.find(({ key }) => !isDone[key]);
-  if (!isAdmin || isDismissed || nextStep === undefined) return null;
+  if (!isAdmin || !hasSynced || isDismissed || nextStep === undefined) return null;
 
   const doneCount = STEPS.filter(({ key }) => isDone[key]).length;
   const progress = t('office.setup.progress', { doneCount, stepCount: STEPS.length });

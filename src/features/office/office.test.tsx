@@ -10,6 +10,7 @@ import {
   type RenderAppOptions,
   screen,
 } from '@test/render-app';
+import { signInThroughBrowser } from '@test/sign-in';
 import { createTestOffice } from '@test/test-office';
 
 describe('the office profile', () => {
@@ -117,6 +118,16 @@ describe('the setup checklist', () => {
 
     await renderApp({ signInAs: 'admin', testOffice });
 
+    expect(screen.queryByText(/of 3 done/)).toBeNull();
+  });
+
+  it("is absent until the phone's first sync has finished", async () => {
+    const { device, testOffice, view } = await renderApp({ signInAs: null });
+    testOffice.api.setFault({ type: 'api_error', status: 500, path: '/sync/pull' });
+
+    await signInThroughBrowser(device, testOffice.staff.admin.email);
+
+    expect(view.getPathname()).toBe('/');
     expect(screen.queryByText(/of 3 done/)).toBeNull();
   });
 
