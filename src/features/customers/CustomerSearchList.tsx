@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { StandardStateView } from '@/components/StandardStateView';
-import { CardList, SearchField } from '@/design-system';
+import { CardList, SearchField, SkeletonList } from '@/design-system';
 import type { Customer } from '@/domain/catalog';
 import { searchCustomers } from '@/domain/customer-index';
 import { useTranslation } from '@/i18n';
@@ -31,7 +31,8 @@ export function CustomerSearchList({
   const { t } = useTranslation();
   const index = useCustomerIndex();
   const query = useDeferredValue(queryText);
-  const customers = useMemo(() => searchCustomers(index, query), [index, query]);
+  const customers = useMemo(() => searchCustomers(index ?? [], query), [index, query]);
+  if (index === null) return <SkeletonList />;
   if (index.length === 0) return emptyState;
   return (
     <>

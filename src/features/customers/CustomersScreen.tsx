@@ -16,7 +16,9 @@ function openImport(): void {
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation();
   const canImport = usePermission('manageOffice');
-  const customerCount = useCustomerIndex().length;
+  const index = useCustomerIndex();
+  const customerCount = index?.length ?? 0;
+  const isEmpty = index?.length === 0;
   const [queryText, setQueryText] = useState('');
   const importAction = {
     icon: 'file-upload-outline',
@@ -30,10 +32,10 @@ export function CustomersScreen(): ReactElement {
       subtitle={customerCount > 0 ? t('common.counts.people', { count: customerCount }) : undefined}
       onBack={goBack}
       actions={canImport && customerCount > 0 && <IconButton {...importAction} />}
-      body={customerCount > 0 ? 'list' : 'scroll'}
+      body={isEmpty ? 'scroll' : 'list'}
       footer={
         <>
-          {canImport && customerCount === 0 && <Button variant="secondary" {...importAction} />}
+          {canImport && isEmpty && <Button variant="secondary" {...importAction} />}
           <Button
             icon="account-plus-outline"
             label={t('customers.add')}

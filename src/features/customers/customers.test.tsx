@@ -2,6 +2,7 @@ import { buildCustomer, buildProduct, buildSale } from '@test/factories';
 import {
   act,
   advanceTime,
+  fillFields,
   fireEvent,
   press,
   renderApp,
@@ -29,16 +30,11 @@ function renderCustomers(options: RenderAppOptions = {}) {
   return renderApp({ route: '/customers', testOffice, ...options });
 }
 
-async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(100);
-}
-
 describe('the customer list', () => {
   it('field case 22: finds a phone typed in Devanagari digits', async () => {
     await renderCustomers({ isOnline: false });
 
-    await enterText('Name, phone or member no.', '९८४५');
+    await fillFields({ 'Name, phone or member no.': '९८४५' });
 
     expect(screen.getByText(SITA.name)).toBeOnTheScreen();
     expect(screen.queryByText(RAM.name)).toBeNull();
@@ -62,7 +58,7 @@ describe('the customer list', () => {
 describe('the customer form', () => {
   it('adds one customer offline, however often Save is tapped', async () => {
     const { database } = await renderCustomers({ route: '/customer-form', isOnline: false });
-    await enterText('Name', ' Gita Bote ');
+    await fillFields({ Name: ' Gita Bote ' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Save customer' }));
     await press('Save customer');
@@ -89,8 +85,8 @@ describe('the customer form', () => {
 
   it('warns of a likely duplicate, and saves only when told to', async () => {
     const { database } = await renderCustomers({ route: '/customer-form' });
-    await enterText('Name', 'Seeta');
-    await enterText('Phone', '9845012345');
+    await fillFields({ Name: 'Seeta' });
+    await fillFields({ Phone: '9845012345' });
 
     await press('Save customer');
     expect(screen.getByText('Same phone')).toBeOnTheScreen();
@@ -102,7 +98,7 @@ describe('the customer form', () => {
 
   it('keeps a change from another phone that arrives while the form is open', async () => {
     const { database, office } = await renderCustomers({ route: `/customer-form?id=${RAM.id}` });
-    await enterText('Ward', '7');
+    await fillFields({ Ward: '7' });
     office.putEntity('customer', { ...RAM, name: 'Ram Prasad Mahato' });
     await advanceTime(60_000);
 
@@ -114,7 +110,7 @@ describe('the customer form', () => {
   it('keeps the typed text and says why when the disk is full', async () => {
     const { device, t } = await renderCustomers({ route: '/customer-form' });
     for (const store of device.stores.values()) store.remainingWriteCount = 0;
-    await enterText('Name', 'Gita Bote');
+    await fillFields({ Name: 'Gita Bote' });
 
     await press('Save customer');
 
@@ -145,7 +141,7 @@ describe('the customer picker', () => {
     const { database } = await renderCustomers({ route: '/', isOnline: false });
     await press(/Grass/, 'radio');
     await press(/^Customer/);
-    await enterText('Name, phone or member no.', 'Gita Bote');
+    await fillFields({ 'Name, phone or member no.': 'Gita Bote' });
 
     await press('Add customer');
     await press('Save customer');
