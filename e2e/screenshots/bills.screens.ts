@@ -26,7 +26,12 @@ defineScenario(
     await phone.getText(t('bills.history.offline')).waitFor();
     await capture('bills-offline');
 
+    await page.route('**/bills?*', (route) => route.abort(), { times: 1 });
     await phone.setAirplaneMode(false);
+    await phone.getText(t('bills.history.failed')).waitFor();
+    await capture('bills-history-error');
+
+    await phone.getButton(t('common.actions.retry')).click();
     await phone.getText(t('bills.empty.message')).waitFor();
     await capture('bills-empty');
 

@@ -17,6 +17,10 @@ defineScenario(
     await page.getByLabel(t('chhapans.form.volume')).fill('1');
     await phone.getButton(t('common.actions.save')).click();
     await capture('chhapan-form-errors');
+
+    await phone.launch('/chhapans/unknown');
+    await phone.getText(t('common.states.notFound.title')).waitFor();
+    await capture('record-not-found');
   },
 );
 

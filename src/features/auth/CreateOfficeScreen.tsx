@@ -74,13 +74,14 @@ export function CreateOfficeScreen(): ReactElement {
         control={control}
         name="name"
         label={t('auth.create.name')}
+        placeholder={t('auth.create.nameExample')}
         autoCapitalize="words"
       />
       <FormTextField
         control={control}
         name="code"
         label={t('auth.create.code')}
-        placeholder={EXAMPLE_CODE}
+        placeholder={t('auth.create.codeExample', { code: EXAMPLE_CODE })}
         hint={t('auth.create.codeHint')}
         autoCapitalize="characters"
         autoCorrect={false}

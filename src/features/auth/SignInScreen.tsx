@@ -115,7 +115,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
-  tallHeader: { minHeight: '38%' },
+  tallHeader: { minHeight: '34%' },
   mark: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.onHeader },
   benefits: { flexGrow: 1 },
 }));

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { PagingStatus } from '@/components/paging-status';
 import { PagingFooter } from '@/components/PagingFooter';
+import { StandardStateView } from '@/components/StandardStateView';
 import { CardList } from '@/design-system';
-import { useFormatter } from '@/i18n';
+import { useFormatter, useTranslation } from '@/i18n';
 import { useToday } from '@/store/time-hooks';
 
 import { BillRow } from './BillRow';
@@ -27,8 +28,11 @@ export function BillList({
   scrollResetKey,
   emptyState,
 }: BillListProps): ReactElement {
+  const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const today = useToday();
+  const isOfflineAndEmpty = paging.state === 'offline' && listedBills.length === 0;
+  const offlineState = <StandardStateView state="offline" message={t('bills.history.offline')} />;
   return (
     <CardList
       data={listedBills}
@@ -40,7 +44,13 @@ export function BillList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={paging.state === 'complete' ? emptyState : null}
-      ListFooterComponent={<PagingFooter status={paging} keyPrefix="bills.history" />}
+      ListFooterComponent={
+        isOfflineAndEmpty ? (
+          offlineState
+        ) : (
+          <PagingFooter status={paging} keyPrefix="bills.history" />
+        )
+      }
       onEndReached={paging.state === 'partial' ? paging.fetchMore : undefined}
     />
   );

@@ -110,6 +110,9 @@ function OpenVoidBillSheet({ bill, onClose }: Omit<VoidBillSheetProps, 'isOpen'>
         </>
       }
     >
+      <Text preset="caption" color="muted">
+        {consequences.filter(Boolean).join(' ')}
+      </Text>
       {codeId !== null && <UsedCodeWarning codeId={codeId} />}
       <ListGroup>
         <BillRow bill={bill} isPressable={false} />
@@ -129,9 +132,6 @@ function OpenVoidBillSheet({ bill, onClose }: Omit<VoidBillSheetProps, 'isOpen'>
           return { value: label, label };
         })}
       />
-      <Text preset="caption" color="muted">
-        {consequences.filter(Boolean).join(' ')}
-      </Text>
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ export interface BillStatus {
   syncState: SyncState;
 }
 
-export const BILL_FILTERS = ['all', 'unprinted', 'unsent', 'voided'] as const;
+export const BILL_FILTERS = ['all', 'voided', 'unsent', 'unprinted'] as const;
 export type BillFilter = (typeof BILL_FILTERS)[number];
 
 /** Returns each bill once, newest first. The phone's copy wins, as it has any unsent reprint. */

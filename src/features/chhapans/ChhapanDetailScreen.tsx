@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { trySave } from '@/components/error-messages';
 import { goBack } from '@/components/navigation';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
-import { Button, Screen } from '@/design-system';
+import { Button, IconButton, Screen } from '@/design-system';
 import type { Chhapan } from '@/domain/catalog';
 import { getSpeciesName } from '@/domain/species';
 import { BillHistoryList } from '@/features/bills';
@@ -30,8 +30,17 @@ export function ChhapanDetailScreen(): ReactElement {
       title={chhapan.markNo}
       subtitle={getSpeciesName(chhapan.species, language)}
       onBack={goBack}
+      actions={
+        canEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('common.actions.edit')}
+            onPress={() => router.navigate({ pathname: '/chhapan-form', params: { id } })}
+          />
+        )
+      }
       body="list"
-      footer={canEdit && <AdminActions chhapan={chhapan} />}
+      footer={canEdit && <RetirementButton chhapan={chhapan} />}
     >
       <BillHistoryList
         filter={{ chhapanId: id }}
@@ -42,7 +51,7 @@ export function ChhapanDetailScreen(): ReactElement {
   );
 }
 
-function AdminActions({ chhapan }: { chhapan: Chhapan }): ReactElement {
+function RetirementButton({ chhapan }: { chhapan: Chhapan }): ReactElement {
   const { t } = useTranslation();
   const office = useOffice();
   const { id, markNo } = chhapan;
@@ -63,18 +72,11 @@ function AdminActions({ chhapan }: { chhapan: Chhapan }): ReactElement {
   }
 
   return (
-    <>
-      <Button
-        icon="pencil-outline"
-        label={t('common.actions.edit')}
-        onPress={() => router.navigate({ pathname: '/chhapan-form', params: { id } })}
-      />
-      <Button
-        variant="ghost"
-        icon={action === 'retire' ? 'archive-outline' : 'restore'}
-        label={t(`chhapans.${action}.action`)}
-        onPress={() => void toggleRetirement()}
-      />
-    </>
+    <Button
+      variant="secondary"
+      icon={action === 'retire' ? 'archive-outline' : 'restore'}
+      label={t(`chhapans.${action}.action`)}
+      onPress={() => void toggleRetirement()}
+    />
   );
 }

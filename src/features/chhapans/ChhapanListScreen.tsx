@@ -82,6 +82,7 @@ export function ChhapanListScreen(): ReactElement {
           />
           <CardList
             data={searchChhapans(filterChhapans(chhapans, filter), searchText)}
+            scrollResetKey={`${filter}/${searchText}`}
             keyExtractor={(chhapan) => chhapan.id}
             renderRow={(chhapan) => <ChhapanRow chhapan={chhapan} />}
             ListEmptyComponent={

@@ -72,6 +72,7 @@ function OpenChhapanList({
       <SearchField label={t('chhapans.search')} value={searchText} onChangeText={setSearchText} />
       <CardList
         data={searchChhapans(openChhapans, searchText)}
+        scrollResetKey={searchText}
         keyExtractor={(chhapan) => chhapan.id}
         renderRow={renderRow}
         ListEmptyComponent={<StandardStateView state="noResults" />}

@@ -4,8 +4,8 @@ export const auth = {
     google: 'Sign in with Google',
     benefits: {
       offline: 'Sell with no signal',
-      print: 'Print on the printer you have',
-      verify: 'Check tickets and purji by QR',
+      print: 'Use your own printer',
+      verify: 'Scan tickets and purji',
     },
   },
   signedOut: {
@@ -27,7 +27,7 @@ export const auth = {
   choose: {
     title: 'Welcome to Salpat',
     offices: 'Choose an office',
-    noOfficeTitle: 'You are not in an office yet',
+    noOfficeTitle: 'No office yet',
     noOfficeMessage: 'Create one, or wait for your admin to invite you.',
     createHint: 'You become its admin',
     wait: 'I am waiting for an invitation',
@@ -38,6 +38,8 @@ export const auth = {
     title: 'Create an office',
     name: 'Office name',
     code: 'Office code',
+    nameExample: 'e.g. Baghmara Forest',
+    codeExample: 'e.g. {{code}}',
     codeHint: '4 to 8 English letters or digits. It cannot be changed later.',
     firstBill: 'Every bill number starts with the code',
     codeFormat: 'Use 4 to 8 English letters or digits, with no spaces.',

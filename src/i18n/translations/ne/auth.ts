@@ -29,7 +29,7 @@ export const auth: Translation<typeof english> = {
   choose: {
     title: 'सालपातमा स्वागत छ',
     offices: 'कार्यालय छान्नुहोस्',
-    noOfficeTitle: 'तपाईं कुनै कार्यालयमा हुनुहुन्न',
+    noOfficeTitle: 'कार्यालय जोडिएको छैन',
     noOfficeMessage: 'नयाँ कार्यालय बनाउनुहोस्, वा एडमिनको निम्तो पर्खनुहोस्।',
     createHint: 'तपाईं त्यसको एडमिन बन्नुहुन्छ',
     wait: 'म निम्तो पर्खँदै छु',
@@ -40,6 +40,8 @@ export const auth: Translation<typeof english> = {
     title: 'नयाँ कार्यालय',
     name: 'कार्यालयको नाम',
     code: 'कार्यालय कोड',
+    nameExample: 'जस्तै: बाघमारा सामुदायिक वन',
+    codeExample: 'जस्तै: {{code}}',
     codeHint: '४ देखि ८ अङ्ग्रेजी अक्षर वा अङ्क। यो पछि बदल्न मिल्दैन।',
     firstBill: 'हरेक बिल नं. यही कोडबाट सुरु हुन्छ',
     codeFormat: 'खाली ठाउँ नराखी ४ देखि ८ अङ्ग्रेजी अक्षर वा अङ्क लेख्नुहोस्।',
