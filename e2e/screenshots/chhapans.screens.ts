@@ -61,6 +61,7 @@ defineScenario(
     await phone.getButton(t('common.actions.save')).click();
 
     await page.getByRole('searchbox').fill('zzz');
+    await phone.getText(t('chhapans.form.saved')).waitFor({ state: 'hidden' });
     await capture('chhapans-no-results');
     await page.getByRole('searchbox').clear();
     await phone.getButton('LOT-0017').click();

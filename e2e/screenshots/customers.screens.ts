@@ -55,6 +55,7 @@ defineScenario(
     await page.getByLabel(t('customers.fields.name'), { exact: true }).fill(LONG_NAME);
     await phone.getButton(t('customers.form.save')).click();
     await phone.getText(t('bills.history.offline')).waitFor();
+    await phone.getText(t('customers.form.saved')).waitFor({ state: 'hidden' });
     await capture('customer-detail-offline');
   },
 );

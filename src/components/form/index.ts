@@ -1,4 +1,5 @@
 export { getChangedFields } from './changed-fields';
+export { FieldPair } from './FieldPair';
 export {
   FormAmountField,
   FormChipGroup,

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 
 import { getErrorMessageKey } from '@/components/error-messages';
-import { FormSwitchRow, FormTextField } from '@/components/form';
-import { Badge, Banner, Button, Column, ListGroup, Row } from '@/design-system';
+import { FieldPair, FormSwitchRow, FormTextField } from '@/components/form';
+import { Badge, Banner, Button, ListGroup } from '@/design-system';
 import type { Customer } from '@/domain/catalog';
 import { useTranslation } from '@/i18n';
 
@@ -38,28 +38,24 @@ function CustomerInputs({ control, markAsMember }: CustomerForm): ReactElement {
           subtitle={t('customers.form.memberHint')}
         />
       </ListGroup>
-      <Row align="flex-start">
-        <Column fills>
-          <FormTextField
-            control={control}
-            name="memberNo"
-            label={t('customers.fields.memberNo')}
-            // Otherwise a forgotten switch would cost the member their price.
-            onChange={({ nativeEvent }) => nativeEvent.text !== '' && markAsMember()}
-            autoCorrect={false}
-            isOptional
-          />
-        </Column>
-        <Column fills>
-          <FormTextField
-            control={control}
-            name="ward"
-            label={t('customers.fields.ward')}
-            inputMode="numeric"
-            isOptional
-          />
-        </Column>
-      </Row>
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="memberNo"
+          label={t('customers.fields.memberNo')}
+          // Otherwise a forgotten switch would cost the member their price.
+          onChange={({ nativeEvent }) => nativeEvent.text !== '' && markAsMember()}
+          autoCorrect={false}
+          isOptional
+        />
+        <FormTextField
+          control={control}
+          name="ward"
+          label={t('customers.fields.ward')}
+          inputMode="numeric"
+          isOptional
+        />
+      </FieldPair>
       <FormTextField
         control={control}
         name="address"

@@ -34,7 +34,7 @@ describe('the customer list', () => {
   it('field case 22: finds a phone typed in Devanagari digits', async () => {
     await renderCustomers({ isOnline: false });
 
-    await fillFields({ 'Name, phone or member no.': '९८४५' });
+    await fillFields({ 'Name, phone or number': '९८४५' });
 
     expect(screen.getByText(SITA.name)).toBeOnTheScreen();
     expect(screen.queryByText(RAM.name)).toBeNull();
@@ -141,7 +141,7 @@ describe('the customer picker', () => {
     const { database } = await renderCustomers({ route: '/', isOnline: false });
     await press(/Grass/, 'radio');
     await press(/^Customer/);
-    await fillFields({ 'Name, phone or member no.': 'Gita Bote' });
+    await fillFields({ 'Name, phone or number': 'Gita Bote' });
 
     await press('Add customer');
     await press('Save customer');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
+  FieldPair,
   FormAmountField,
   FormChipGroup,
   FormScreen,
@@ -16,7 +17,6 @@ import { LIMITS } from '@/domain/limits';
 import { useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
 
-import { FieldPair } from './FieldPair';
 import { KindField } from './KindField';
 import { createNewProductValues, createProductValues, productSchema } from './product-form';
 import { usePriceListForm } from './use-price-list-form';

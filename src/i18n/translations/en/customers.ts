@@ -1,6 +1,6 @@
 export const customers = {
   title: 'Customers',
-  search: 'Name, phone or member no.',
+  search: 'Name, phone or number',
   add: 'Add customer',
   import: 'Import members',
   member: 'Member',
