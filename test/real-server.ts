@@ -10,7 +10,7 @@ import {
   stopProcess,
   waitUntilHealthy,
 } from '../scripts/api-process';
-import { PYTHON_PATH } from '../scripts/project-paths';
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../scripts/project-paths';
 
 export interface RealServer {
   /** `http://127.0.0.1:<port>` */
@@ -29,10 +29,9 @@ interface RealServerOptions {
 }
 
 const DROP_DATABASE_PROGRAM = `
-import sys, psycopg
-from psycopg.sql import SQL, Identifier
-with psycopg.connect(sys.argv[1], autocommit=True) as connection:
-    connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(Identifier(sys.argv[2])))
+import sys
+from dev.databases import drop_database
+drop_database(sys.argv[1])
 `;
 
 function getDatabaseUrl(databaseName: string): string {
@@ -41,9 +40,10 @@ function getDatabaseUrl(databaseName: string): string {
   return url.toString();
 }
 
-async function dropDatabase(databaseName: string): Promise<void> {
-  const programArguments = [getDatabaseUrl('postgres'), databaseName];
-  await promisify(execFile)(PYTHON_PATH, ['-c', DROP_DATABASE_PROGRAM, ...programArguments]);
+async function dropDatabase(databaseUrl: string): Promise<void> {
+  await promisify(execFile)(PYTHON_PATH, ['-c', DROP_DATABASE_PROGRAM, databaseUrl], {
+    cwd: SERVER_DIRECTORY,
+  });
 }
 
 /** Starts the API on a free port, with a temporary database on the server of `DATABASE_URL`. */
@@ -58,7 +58,7 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
   async function stop(): Promise<void> {
     process.off('exit', killApi);
     await stopProcess(api);
-    await dropDatabase(databaseName);
+    await dropDatabase(databaseUrl);
   }
 
   async function startApi(): Promise<void> {

@@ -50,6 +50,22 @@ def prepare_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
 
 
+def drop_database(database_url: str) -> None:
+    """Close the current role's connections to the database, and drop it if it exists.
+
+    `WITH (FORCE)` fails for an ordinary role while autovacuum runs; a plain drop cancels it.
+    """
+    name = str(make_url(database_url).database)
+    terminate_connections = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+        "WHERE datname = :name AND usename = current_user"
+    )
+    with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(terminate_connections, {"name": name})
+        identifier = connection.dialect.identifier_preparer.quote(name)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {identifier}"))
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server that DATABASE_URL names."""
@@ -59,5 +75,4 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(url)
         yield url
     finally:
-        with connect_to_maintenance_database(url) as connection:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        drop_database(url)

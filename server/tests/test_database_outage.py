@@ -20,7 +20,8 @@ def simulate_outage(database_url: str) -> Iterator[None]:
         connection.execute(text(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false"))
         connection.execute(
             text(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name"
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = :name AND usename = current_user"
             ),
             {"name": name},
         )
