@@ -58,4 +58,19 @@ defineScenario('sync', { email: clerk1.email, route: '/sync' }, async (context) 
   await phone.launch('/sync');
   await phone.getText(t('sync.offline')).waitFor();
   await capture('sync-pending');
+
+  await page.route('**/sync/push', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"total":', '"total":1') }),
+  );
+  await phone.setAirplaneMode(false);
+  await phone.getText(t('sync.reasons.total_mismatch')).waitFor();
+  await capture('sync-rejected');
+
+  await page.evaluate(() => {
+    const keys = Object.keys(localStorage).filter((key) => key.endsWith('formatVersion'));
+    for (const key of keys) localStorage.setItem(key, '999');
+  });
+  await page.reload();
+  await phone.getButton(t('home.crash.restart')).waitFor();
+  await capture('crash-outdated');
 });

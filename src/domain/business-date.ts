@@ -1,6 +1,6 @@
 /** Dates are `yyyy-MM-dd` at UTC+5:45. Only UTC methods are used, so the phone's zone has no effect. */
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 const NEPAL_OFFSET_MILLISECONDS = (5 * 60 + 45) * MILLISECONDS_PER_MINUTE;
 

@@ -1,4 +1,9 @@
-import { type DateRange, getBusinessDate } from './business-date';
+import {
+  type DateRange,
+  getBusinessDate,
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
+} from './business-date';
 
 export interface PhoneSync {
   deviceShort: string;
@@ -13,13 +18,11 @@ export interface PhoneSyncSnapshot {
   phones: PhoneSync[];
 }
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const RECENT_SYNC_MS = 15 * MINUTE_MS;
+const RECENT_SYNC_MS = 15 * MILLISECONDS_PER_MINUTE;
 /** An uninstalled app never syncs again, and the server cannot tell it from an offline one. */
-const ABANDONED_AFTER_MS = 30 * DAY_MS;
+const ABANDONED_AFTER_MS = 30 * MILLISECONDS_PER_DAY;
 /** Applies once the phone's last user has synced on another one, as after a reinstall. */
-const REPLACED_AFTER_MS = 3 * DAY_MS;
+const REPLACED_AFTER_MS = 3 * MILLISECONDS_PER_DAY;
 
 /** A phone that synced this recently is taken to be online, with nothing unsent. */
 export function isRecentSync(lastSyncAt: string, now: Date): boolean {

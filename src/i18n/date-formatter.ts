@@ -4,6 +4,7 @@ import {
   getBusinessTime,
   getDayDifference,
   getWeekday,
+  MILLISECONDS_PER_MINUTE,
 } from '@/domain/business-date';
 import type { CalendarSystem, Language, NumberingSystem } from '@/domain/device-settings';
 import { convertDigits, padDigits } from '@/domain/digits';
@@ -39,8 +40,6 @@ export interface DateFormatter {
   /** `5 minutes ago`. A future instant is `just now`. */
   formatRelativeTime: (instant: Instant, now: Date) => string;
 }
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** A bare `yyyy-MM-dd` parses as midnight UTC, which is 5:45 on the same business date. */
 function resolveDate(date: Instant): string {

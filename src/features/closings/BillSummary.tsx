@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Card, KeyValueRow } from '@/design-system';
 import type { ClosingSummary } from '@/domain/closings';
+import { getShortBillNumber } from '@/features/bills';
 import { useFormatter, useTranslation } from '@/i18n';
 
 import { createBillRows, describeLateVoids } from './closing-text';
@@ -9,9 +10,16 @@ import { createBillRows, describeLateVoids } from './closing-text';
 export function BillSummaryCard({ summary }: { summary: ClosingSummary }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { firstBillNo, lastBillNo } = summary;
+  // A full bill number wraps at phone width. The slip prints it.
+  const shortSummary = {
+    ...summary,
+    firstBillNo: firstBillNo && getShortBillNumber(firstBillNo),
+    lastBillNo: lastBillNo && getShortBillNumber(lastBillNo),
+  };
   return (
     <Card>
-      {createBillRows(summary, t, formatter).map((row) => (
+      {createBillRows(shortSummary, t, formatter).map((row) => (
         <KeyValueRow key={row.label} {...row} />
       ))}
     </Card>

@@ -39,7 +39,7 @@ function CloseDayForm({ summary }: { summary: ClosingSummary }): ReactElement {
         <>
           <RunningBalance control={control} cashTotal={summary.cashTotal} />
           <Button
-            icon="cash-lock"
+            icon="cash-check"
             label={t('closings.close.title')}
             onPress={() => void handleSubmit(closeDay)()}
           />
@@ -48,13 +48,13 @@ function CloseDayForm({ summary }: { summary: ClosingSummary }): ReactElement {
     >
       <ClockBanner />
       <TakingsCard summary={summary} />
-      <LateVoidBanner summary={summary} />
       <FormAmountField
         control={control}
         name="openingCash"
         label={t('closings.fields.openingCash')}
       />
       <CountedCashFields control={control} />
+      <LateVoidBanner summary={summary} />
       <BillSummaryCard summary={summary} />
     </Screen>
   );

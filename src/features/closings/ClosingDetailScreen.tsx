@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { goBack } from '@/components/navigation';
 import { PaperView } from '@/components/PaperView';
 import { StandardStateView } from '@/components/StandardStateView';
-import { Banner, Button, Screen } from '@/design-system';
+import { Banner, Button, IconButton, Row, Screen } from '@/design-system';
 import { calculateCashDifference, calculateExpectedCash, type Closing } from '@/domain/closings';
 import { useFormatter, useTranslation } from '@/i18n';
 
@@ -25,18 +25,19 @@ function ClosingDetail({ closing }: { closing: Closing }): ReactElement {
       subtitle={formatter.formatDateTime(closing.createdAt)}
       onBack={goBack}
       footer={
-        <>
+        <Row gap="sm">
           {hasPrinter && (
-            <Button
-              variant="secondary"
+            <IconButton
               icon="printer-outline"
+              variant="outline"
+              size="large"
               label={t('closings.slip.print')}
-              isLoading={printing.isPending}
+              disabled={printing.isPending}
               onPress={() => printing.mutate(closing)}
             />
           )}
-          <Button icon="check" label={t('common.actions.done')} onPress={goBack} />
-        </>
+          <Button fills icon="check" label={t('common.actions.done')} onPress={goBack} />
+        </Row>
       }
     >
       <Banner

@@ -23,7 +23,7 @@ export function ClosingListScreen(): ReactElement {
       body="list"
       footer={
         <Button
-          icon="cash-lock"
+          icon="cash-check"
           label={t('closings.close.title')}
           onPress={() => router.navigate('/close-day')}
         />

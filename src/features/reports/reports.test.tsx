@@ -1,5 +1,5 @@
 import { buildSale, buildTicket, buildVoid, TEST_DATE } from '@test/factories';
-import { advanceTime, act, fireEvent, renderApp, screen } from '@test/render-app';
+import { act, advanceTime, fireEvent, renderApp, screen } from '@test/render-app';
 import { createTestOffice, type TestOffice } from '@test/test-office';
 
 import { aggregateBills } from '@/domain/report-rows';
