@@ -56,6 +56,14 @@ def test_headers_and_item_names_follow_the_language(admin_phone: Phone, catalog:
     assert (header[0], row[4]) == ("बिल नं.", "वन प्रवेश टिकट × 4")
 
 
+def test_every_printed_page_names_the_office_and_the_period(admin_phone: Phone) -> None:
+    headers = [sheet.oddHeader for sheet in download_workbook(admin_phone)]
+
+    assert {(header.left.text, header.right.text) for header in headers if header} == {
+        (admin_phone.office.code, "2083-09-26 (2027-01-10) – 2083-09-26 (2027-01-10)")
+    }
+
+
 def test_a_listed_species_follows_the_language(admin_phone: Phone, catalog: Catalog) -> None:
     rows = list(download_workbook(admin_phone, language="ne")["काठ मौज्दात"].values)
 

@@ -63,12 +63,15 @@ def format_dual_date(gregorian_date: date) -> str:
     return f"{bs_date} ({gregorian_date})" if bs_date else str(gregorian_date)
 
 
+def format_period(scope: ReportScope) -> str:
+    return f"{format_dual_date(scope.start_date)} – {format_dual_date(scope.end_date)}"
+
+
 def write_heading(sheet: Sheet, office: Office, scope: ReportScope, now: datetime) -> None:
     local_time = now.astimezone(NEPAL_TIME_ZONE)
-    period = f"{format_dual_date(scope.start_date)} – {format_dual_date(scope.end_date)}"
     prepared_at = f"{format_dual_date(local_time.date())} {local_time:%H:%M}"
     sheet.write_line(office.name, is_title=True)
-    sheet.write_line(f"{sheet.get_label('period')}: {period}")
+    sheet.write_line(f"{sheet.get_label('period')}: {format_period(scope)}")
     sheet.write_line(f"{sheet.get_label('prepared_at')}: {prepared_at}")
     sheet.write_line(sheet.get_label("amounts_note"))
     sheet.write_line()
