@@ -10,13 +10,13 @@ test('an invited guard signs in, lands on Scan, and is signed out on deactivatio
   await admin.page.getByLabel('E-mail').fill(email);
   await admin.page.getByRole('radio', { name: /Guard/ }).click();
   await admin.getButton('Send invitation').click();
-  await expect(admin.getButton(new RegExp(email))).toBeVisible();
+  await expect(admin.getButton(email)).toBeVisible();
 
   const guard = await openPhone({});
   await guard.signIn(email);
   await expect(guard.page.getByRole('tab', { name: 'Scan', selected: true })).toBeVisible();
 
-  await admin.getButton(new RegExp(email)).click();
+  await admin.getButton(email).click();
   await admin.getButton('Deactivate').click();
   await admin.page.getByRole('alertdialog').getByRole('button', { name: 'Deactivate' }).click();
 
