@@ -1,4 +1,4 @@
-/** A `date` is Gregorian and a `bsDate` is Bikram Sambat; both are `yyyy-MM-dd`. */
+/** A `date` is Gregorian. Dates of both calendars are written `yyyy-MM-dd`. */
 import bundledTable from './bikram-sambat-table.json';
 import { addDaysToDate, getDayDifference, type DateRange } from './business-date';
 import { padDigits } from './digits';
@@ -52,11 +52,6 @@ export function convertToBikramSambat(date: string, table: CalendarTable): strin
   return parts && `${parts.year}-${padDigits(parts.month, 2)}-${padDigits(parts.day, 2)}`;
 }
 
-export function parseBikramSambatDate(bsDate: string): BikramSambatParts | null {
-  const match = /^(\d{4})-(\d{2})-(\d{2})$/.exec(bsDate);
-  return match && { year: Number(match[1]), month: Number(match[2]), day: Number(match[3]) };
-}
-
 function findMonthRange(year: number, month: number, table: CalendarTable): DateRange | null {
   const yearIndex = year - table.firstYear;
   const monthLengths = table.monthLengths[yearIndex];
@@ -67,16 +62,6 @@ function findMonthRange(year: number, month: number, table: CalendarTable): Date
     sumDays(monthLengths.slice(0, month - 1));
   const startDate = addDaysToDate(table.firstDate, dayOffset);
   return { startDate, endDate: addDaysToDate(startDate, monthLength - 1) };
-}
-
-/** Returns null when `table` has no such day. */
-export function convertFromBikramSambat(bsDate: string, table: CalendarTable): string | null {
-  const parts = parseBikramSambatDate(bsDate);
-  if (parts === null || parts.day < 1) return null;
-  const range = findMonthRange(parts.year, parts.month, table);
-  if (range === null) return null;
-  const date = addDaysToDate(range.startDate, parts.day - 1);
-  return date <= range.endDate ? date : null;
 }
 
 /** Returns the Gregorian range of the Bikram Sambat month that contains `date`. */
