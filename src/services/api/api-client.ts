@@ -1,4 +1,9 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig, isAxiosError } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import type { components } from './schema.generated';
 
@@ -68,15 +73,26 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   };
 }
 
-function convertToApiError(error: unknown): ApiError {
-  if (!isAxiosError<Partial<Schemas['ErrorResponse']> | null>(error)) {
-    return new ApiError('unreachable', null);
+type ErrorBody = Partial<Schemas['ErrorResponse']> | null;
+
+/** A download's error body arrives as bytes, like the file that was requested. */
+function parseErrorBody({ config, data }: AxiosResponse): ErrorBody {
+  if (config.responseType !== 'arraybuffer') return data as ErrorBody;
+  try {
+    return JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) as ErrorBody;
+  } catch {
+    return null;
   }
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return new ApiError('unreachable', null);
   if (error.code === 'ETIMEDOUT' || error.code === 'ECONNABORTED') {
     return new ApiError('timeout', null);
   }
   const { response } = error;
-  const code = response?.data?.error?.code;
+  const body = response && parseErrorBody(response);
+  const code = body?.error?.code;
   if (response === undefined || typeof code !== 'string') return new ApiError('unreachable', null);
-  return new ApiError(code, response.status, response.data);
+  return new ApiError(code, response.status, body);
 }
