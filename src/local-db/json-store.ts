@@ -99,7 +99,9 @@ export class JsonStore {
   }
 
   flush(): Promise<void> {
-    return this.storage.flush();
+    return this.storage.flush().catch((error: unknown) => {
+      throw new StorageWriteError('*', error);
+    });
   }
 
   private discardRow(partition: string, id: string): void {

@@ -23,7 +23,7 @@ export interface KeyValueStore {
   set(key: string, value: string): void;
   remove(key: string): void;
   getAllKeys(): string[];
-  /** Resolves when earlier writes would survive a power loss. */
+  /** Asks the system to make earlier writes survive a power loss. Rejects only on a full disk. */
   flush(): Promise<void>;
 }
 

@@ -10,6 +10,21 @@ interface StorageFlushModule {
 
 const storageFlush = requireOptionalNativeModule<StorageFlushModule>('StorageFlush');
 
+const DISK_FULL_CODE = 'ERR_DISK_FULL';
+
+/**
+ * Rejects only on a full disk, which the user can fix. Any other failure might recur on every call
+ * and block printing and sync, although the kernel still writes the pages within about 30 s.
+ */
+async function flushStore(fileName: string): Promise<void> {
+  try {
+    await storageFlush?.flushStore(fileName);
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === DISK_FULL_CODE) throw error;
+    console.warn(`Could not flush the store: fileName=${fileName}`, error);
+  }
+}
+
 export function openStore(storeId: string): KeyValueStore {
   // MMKV hashes an id that has one of these characters, and `flush` would not find its file.
   const fileName = storeId.replace(/[\\/:*?"<>|]/g, '_');
@@ -20,6 +35,6 @@ export function openStore(storeId: string): KeyValueStore {
     set: (key, value) => storage.set(key, value),
     remove: (key) => void storage.remove(key),
     getAllKeys: () => storage.getAllKeys(),
-    flush: async () => storageFlush?.flushStore(fileName),
+    flush: () => flushStore(fileName),
   };
 }
