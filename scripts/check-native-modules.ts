@@ -16,6 +16,7 @@ const MODULE_CLASSES = {
   'storage-flush': 'np.salpat.storageflush.StorageFlushModule',
 };
 const BLUETOOTH_PERMISSIONS = {
+  WAKE_LOCK: {},
   BLUETOOTH_CONNECT: {},
   BLUETOOTH_SCAN: { 'android:usesPermissionFlags': 'neverForLocation' },
   BLUETOOTH: { 'android:maxSdkVersion': '30' },

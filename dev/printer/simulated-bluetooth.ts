@@ -57,6 +57,10 @@ export class SimulatedBluetooth implements BluetoothTransport {
     });
   }
 
+  waitFor(durationMs: number): Promise<void> {
+    return waitFor(durationMs);
+  }
+
   async getAdapterState(): Promise<BluetoothAdapterState> {
     return this.store.getState().adapterState;
   }

@@ -31,6 +31,8 @@ export interface BluetoothTransport {
   write(address: string, bytes: Uint8Array): Promise<void>;
   /** Resolves with the bytes received since the last call, without waiting for more. */
   read(address: string): Promise<Uint8Array>;
+  /** A delay that keeps running in the background and under the lock screen, unlike `setTimeout`. */
+  waitFor(durationMs: number): Promise<void>;
   /** Rejects a pending `connect` or `write` and discards undelivered bytes. Never throws. */
   disconnect(address: string): void;
 }

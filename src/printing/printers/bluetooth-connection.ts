@@ -4,7 +4,7 @@ import type { BluetoothTransport } from '@/services/bluetooth-transport';
 import type { PrinterStatus } from '@/services/printer';
 
 import { getStatusByte, STATUS_QUERIES, type StatusQuery } from './status-queries';
-import { waitFor, withTimeout } from './timers';
+import { withTimeout } from './timers';
 
 const CONNECT_TIMEOUT_MS = 8000;
 const IO_TIMEOUT_MS = 5000;
@@ -37,7 +37,7 @@ export class BluetoothConnection {
     const chunkSize = bytesPerMs * CHUNK_INTERVAL_MS;
     for (let offset = 0; offset < bytes.length; offset += chunkSize) {
       const chunk = bytes.slice(offset, offset + chunkSize);
-      await Promise.all([this.write(chunk), waitFor(chunk.length / bytesPerMs)]);
+      await Promise.all([this.write(chunk), this.transport.waitFor(chunk.length / bytesPerMs)]);
     }
   }
 
@@ -89,7 +89,7 @@ export class BluetoothConnection {
     await this.read(); // Discards a late reply to an earlier query.
     await this.write(query.command);
     for (let elapsedMs = 0; elapsedMs < replyTimeoutMs; elapsedMs += REPLY_POLL_INTERVAL_MS) {
-      await waitFor(REPLY_POLL_INTERVAL_MS);
+      await this.transport.waitFor(REPLY_POLL_INTERVAL_MS);
       const bytes = await this.read();
       if (bytes.length > 0) return getStatusByte(bytes);
     }

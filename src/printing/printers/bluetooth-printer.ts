@@ -31,7 +31,7 @@ export interface BluetoothPrinterOptions {
 export class BluetoothPrinter implements Printer {
   private connection: BluetoothConnection | null = null;
   private lastOperation: Promise<unknown> = Promise.resolve();
-  private closeTimer: ReturnType<typeof setTimeout> | undefined;
+  private operationCount = 0;
 
   constructor(private readonly options: BluetoothPrinterOptions) {}
 
@@ -78,17 +78,21 @@ export class BluetoothPrinter implements Printer {
     closeDelayMs = IDLE_CLOSE_DELAY_MS,
   ): Promise<Result> {
     const result = this.lastOperation.then(async () => {
-      clearTimeout(this.closeTimer);
+      this.operationCount += 1;
       try {
         return await operation();
       } finally {
-        if (this.connection) {
-          this.closeTimer = setTimeout(() => this.closeConnection(), closeDelayMs);
-        }
+        if (this.connection) void this.closeIfIdle(closeDelayMs);
       }
     });
     this.lastOperation = result.catch(() => undefined);
     return result;
+  }
+
+  private async closeIfIdle(delayMs: number): Promise<void> {
+    const { operationCount } = this;
+    await this.options.transport.waitFor(delayMs);
+    if (this.operationCount === operationCount) this.closeConnection();
   }
 
   /** Rejects with a `PrinterError` whose `hasSentImage` is false. */

@@ -22,6 +22,7 @@ declare class BluetoothPrinterModule extends NativeModule<BluetoothPrinterEvents
   connect(address: string): Promise<void>;
   write(address: string, bytes: Uint8Array): Promise<void>;
   read(address: string): Promise<Uint8Array>;
+  waitFor(durationMs: number): Promise<void>;
   disconnect(address: string): void;
 }
 
@@ -84,6 +85,7 @@ export function createBluetoothTransport(): BluetoothTransport {
     connect: async (address) => getModule().connect(address),
     write: async (address, bytes) => getModule().write(address, bytes),
     read: async (address) => getModule().read(address),
+    waitFor: async (durationMs) => getModule().waitFor(durationMs),
     disconnect: (address) => nativeModule?.disconnect(address),
   };
 }
