@@ -20,13 +20,16 @@ function subscribeToTime(clock: Clock, listener: () => void): () => void {
       TICK_INTERVAL_MS,
       getMillisecondsUntilNextBusinessDate(clock.getNow()),
     );
-    timer = setTimeout(() => {
-      scheduleTick();
-      listener();
-    }, delayMs);
+    timer = setTimeout(handleTick, delayMs);
+  };
+  // Timers do not advance while the phone sleeps, so a resume also replaces the pending one.
+  const handleTick = (): void => {
+    clearTimeout(timer);
+    scheduleTick();
+    listener();
   };
   scheduleTick();
-  const subscription = AppState.addEventListener('change', listener);
+  const subscription = AppState.addEventListener('change', handleTick);
   return () => {
     clearTimeout(timer);
     subscription.remove();
