@@ -18,6 +18,7 @@ export { Avatar, IconCircle, KindIcon } from './primitives/IconCircle';
 export { KeyValueRow } from './primitives/KeyValueRow';
 export { ListGroup, ListGroupItem } from './primitives/ListGroup';
 export { ListRow } from './primitives/ListRow';
+export { OverlayProvider } from './primitives/Overlay';
 export { ProgressBar } from './primitives/ProgressBar';
 export { SalLeaf } from './primitives/SalLeaf';
 export { SectionHeader } from './primitives/SectionHeader';

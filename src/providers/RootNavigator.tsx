@@ -23,7 +23,7 @@ export function RootNavigator(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <>
+    <ToastHost>
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={hasSession}>
           <Stack.Screen name="(office)" />
@@ -38,8 +38,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="auth-callback" />
         </Stack.Protected>
       </Stack>
-      <ToastHost />
       <ConfirmationHost />
-    </>
+    </ToastHost>
   );
 }

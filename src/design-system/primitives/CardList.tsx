@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme';
 import { ListGroupItem } from './ListGroup';
 import { SectionHeader } from './SectionHeader';
+import { ListScrollViewContext } from './Sheet';
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
   data: readonly Item[];
@@ -25,6 +26,7 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollComponent = useContext(ListScrollViewContext);
 
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
@@ -52,6 +54,7 @@ export function CardList<Item>({
   return (
     <FlashList
       ref={listRef}
+      renderScrollComponent={scrollComponent}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Search results and new records must appear at the top instead of above the viewport.

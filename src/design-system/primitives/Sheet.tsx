@@ -1,13 +1,22 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { createStyles, useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { IconButton } from './IconButton';
+import { useSheetOverlay } from './Overlay';
 import { Text } from './Text';
 
 const LIST_HEIGHT_RATIO = 0.7;
+/** Android gives a modal's window the input focus shortly after it reports the modal as shown. */
+const WINDOW_FOCUS_DELAY_MS = 200;
+
+/**
+ * The scroll view that a virtualized list must use inside a sheet. The sheet's pan recognizer runs
+ * even when `gestureEnabled` is false, and on Android it cancels the touches of any other.
+ */
+export const ListScrollViewContext = createContext<typeof ScrollView | undefined>(undefined);
 
 interface SheetProps {
   isOpen: boolean;
@@ -15,6 +24,8 @@ interface SheetProps {
   onClose: () => void;
   /** Called before a dismissal; returning false keeps the sheet open. */
   onRequestClose?: () => boolean;
+  /** Focus a field here. `autoFocus` runs too early in a modal, and opens no keyboard. */
+  onReadyForInput?: () => void;
   /** Shown with a close button. */
   title?: string;
   /** Replaces the title bar, on a band of `headerColor`. */
@@ -37,6 +48,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
 function OpenSheet({
   onClose,
   onRequestClose,
+  onReadyForInput,
   title,
   header,
   headerColor = 'background',
@@ -50,20 +62,40 @@ function OpenSheet({
   const { colors, controlLabels } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const focusTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const overlay = useSheetOverlay();
+  // The library's swipe handler keeps the callbacks of the first render, when no form is filled.
+  const callbacks = useRef({ onClose, onRequestClose });
 
   useEffect(() => {
+    callbacks.current = { onClose, onRequestClose };
+  });
+
+  useEffect(() => {
+    // A field that stayed focused behind the sheet would reopen the keyboard when it closes.
+    Keyboard.dismiss();
     sheetRef.current?.show();
+    return () => clearTimeout(focusTimer.current);
   }, []);
 
+  function scheduleFocus(): void {
+    if (onReadyForInput) focusTimer.current = setTimeout(onReadyForInput, WINDOW_FOCUS_DELAY_MS);
+  }
+
+  function canClose(): boolean {
+    return callbacks.current.onRequestClose?.() ?? true;
+  }
+
   function requestClose(): void {
-    if (onRequestClose?.() ?? true) sheetRef.current?.hide();
+    if (canClose()) sheetRef.current?.hide();
   }
 
   return (
     <ActionSheet
       ref={sheetRef}
-      onClose={() => onClose()}
-      onRequestClose={onRequestClose}
+      onOpen={scheduleFocus}
+      onClose={() => callbacks.current.onClose()}
+      onRequestClose={canClose}
       // The drag gesture would compete with a virtualized list's scrolling.
       gestureEnabled={body === 'scroll'}
       CustomHeaderComponent={<View />}
@@ -71,7 +103,15 @@ function OpenSheet({
       useBottomSafeAreaPadding
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
-      backdropProps={{ role: 'button', 'aria-label': controlLabels.close }}
+      // TalkBack would start on the backdrop instead of the heading. It closes sheets with Back.
+      backdropProps={{
+        role: 'button',
+        'aria-label': controlLabels.close,
+        importantForAccessibility: 'no',
+      }}
+      ExtraOverlayComponent={overlay}
+      // Android draws an elevated view above its later siblings, the overlay included.
+      disableElevation
       containerStyle={styles.sheet}
       testIDs={{ sheet: testID }}
     >
@@ -97,7 +137,7 @@ function OpenSheet({
         </ScrollView>
       ) : (
         <View style={[styles.body, styles.content, { height: windowHeight * LIST_HEIGHT_RATIO }]}>
-          {children}
+          <ListScrollViewContext value={ScrollView}>{children}</ListScrollViewContext>
         </View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -18,13 +18,13 @@ interface ToastProps {
   onDismiss?: () => void;
 }
 
-/** The toast's card; its host positions it and decides how long it stays. */
+/** The toast's card; its host positions it, announces it and decides how long it stays. */
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
   const { controlLabels } = useTheme();
   return (
     <View style={styles.toast}>
-      <View accessible role="alert" aria-live="polite" style={styles.content}>
+      <View accessible role="alert" style={styles.content}>
         <IconCircle icon={TONE_ICONS[tone]} tone={tone} size={32} />
         <Text color="onToast" style={styles.message}>
           {message}
