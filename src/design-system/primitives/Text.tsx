@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
@@ -14,6 +14,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 const SHRINK_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.5 };
+/** If rounding leaves the box a pixel under the fixed line height, Android shrinks the text to 4 dp. */
+const SHRINK_STYLE = { flexShrink: 1, paddingBottom: StyleSheet.hairlineWidth };
 
 function getOwnText(children: ReactNode): string {
   if (typeof children === 'string') return children;
@@ -38,7 +40,7 @@ export function Text({
       style={[
         getTextStyle(preset, language, getOwnText(props.children)),
         { color: colors[color], textAlign: align },
-        shrinksToFit && { flexShrink: 1 },
+        shrinksToFit && SHRINK_STYLE,
         style,
       ]}
     />

@@ -15,9 +15,17 @@ interface BareInputProps extends TextInputProps {
 }
 
 /** A themed `TextInput` without a frame; its parent shows the focus. */
-export function BareInput({ preset, style, ...props }: BareInputProps): ReactElement {
+export function BareInput({
+  preset,
+  style,
+  selectTextOnFocus,
+  onFocus,
+  onBlur,
+  ...props
+}: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colors, language, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   // A line height on an input displaces the caret, so only the font applies.
   const { fontFamily, fontSize } = getTextStyle(preset, language, props.value ?? '');
   return (
@@ -26,6 +34,16 @@ export function BareInput({ preset, style, ...props }: BareInputProps): ReactEle
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
       {...props}
+      // Left on, Android selects all again at the next layout, and 2.5 is typed as 5.
+      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       style={[styles.bareInput, { fontFamily, fontSize }, style]}
     />
   );
