@@ -22,6 +22,16 @@ export function confirmDiscard(t: Translator): Promise<boolean> {
   });
 }
 
+/** For a sheet's `onRequestClose`: with changes, keeps it open and closes it if the user agrees. */
+export function requestSheetClose(
+  t: Translator,
+  hasChanges: boolean,
+  onClose: () => void,
+): boolean {
+  if (hasChanges) void confirmDiscard(t).then((isConfirmed) => isConfirmed && onClose());
+  return !hasChanges;
+}
+
 /**
  * Asks before the back button or arrow discards a filled form. Returns a function to call just
  * before leaving after a save.

@@ -9,6 +9,7 @@ import {
   FormTextField,
   useSchemaForm,
 } from '@/components/form';
+import { requestSheetClose } from '@/components/navigation';
 import { Banner, Button, ChipGroup, ListGroup, playHaptic, Sheet, Text } from '@/design-system';
 import { type Bill, getBillCodeId } from '@/domain/bills';
 import { LIMITS } from '@/domain/limits';
@@ -68,7 +69,6 @@ function OpenVoidBillSheet({ bill, onClose }: Omit<VoidBillSheetProps, 'isOpen'>
   const office = useOffice();
   const { control, handleSubmit, setValue } = useSchemaForm(voidSchema, { reason: '' });
   const reasonText = useWatch({ control, name: 'reason' });
-  // The sheet is a modal, which would cover an error toast.
   const [saveError, setSaveError] = useState<unknown>(null);
   const codeId = getBillCodeId(bill);
   const hasChhapan = bill.type === 'sale' && bill.lines.some((line) => line.chhapanId !== null);
@@ -95,6 +95,7 @@ function OpenVoidBillSheet({ bill, onClose }: Omit<VoidBillSheetProps, 'isOpen'>
     <Sheet
       isOpen
       onClose={onClose}
+      onRequestClose={() => requestSheetClose(t, reasonText.trim() !== '', onClose)}
       title={t('bills.void.title')}
       footer={
         <>

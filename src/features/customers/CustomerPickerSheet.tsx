@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { confirmDiscard } from '@/components/navigation';
+import { requestSheetClose } from '@/components/navigation';
 import { Button, ListGroup, ListRow, Sheet, StateView } from '@/design-system';
 import type { Customer } from '@/domain/catalog';
 import { useTranslation } from '@/i18n';
@@ -102,16 +102,11 @@ function NewCustomerSheet({ queryText, onSelect, onClose }: NewCustomerSheetProp
   const { t } = useTranslation();
   const form = useCustomerForm({ queryText, onSaved: onSelect });
 
-  function requestClose(): boolean {
-    if (form.isDirty) void confirmDiscard(t).then((isConfirmed) => isConfirmed && onClose());
-    return !form.isDirty;
-  }
-
   return (
     <Sheet
       isOpen
       onClose={onClose}
-      onRequestClose={requestClose}
+      onRequestClose={() => requestSheetClose(t, form.isDirty, onClose)}
       title={t('customers.form.addTitle')}
       footer={<CustomerFormFooter form={form} />}
     >

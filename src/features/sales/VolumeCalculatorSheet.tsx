@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import { FormChipGroup, FormNumberField, FormStepper, useSchemaForm } from '@/components/form';
-import { confirmDiscard } from '@/components/navigation';
+import { requestSheetClose } from '@/components/navigation';
 import { Button, Column, IconButton, ListGroup, ListRow, Row, Sheet } from '@/design-system';
 import { calculateTimberVolume, type TimberPiece } from '@/domain/timber-volume';
 import { useFormatter, useTranslation } from '@/i18n';
@@ -107,9 +107,7 @@ export function VolumeCalculatorSheet({
   }
 
   function requestClose(): boolean {
-    if (pieces.length === 0 && !hasMeasurements(getValues())) return true;
-    void confirmDiscard(t).then((isConfirmed) => isConfirmed && onClose());
-    return false;
+    return requestSheetClose(t, pieces.length > 0 || hasMeasurements(getValues()), onClose);
   }
 
   return (

@@ -30,7 +30,9 @@ export function ManualEntrySheet({
   onClose,
 }: ManualEntrySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(MANUAL_ENTRY_SCHEMA, { text: initialText });
+  const { control, handleSubmit, setFocus } = useSchemaForm(MANUAL_ENTRY_SCHEMA, {
+    text: initialText,
+  });
   const submitCode = (): void => void handleSubmit(({ text }) => onSubmit(text.trim()))();
 
   return (
@@ -38,6 +40,7 @@ export function ManualEntrySheet({
       isOpen
       title={t('scanning.manualEntry.title')}
       onClose={onClose}
+      onReadyForInput={() => setFocus('text')}
       footer={
         <Button label={t('scanning.manualEntry.check')} icon="magnify" onPress={submitCode} />
       }
@@ -48,7 +51,6 @@ export function ManualEntrySheet({
         label={t('scanning.manualEntry.label')}
         hint={t('scanning.manualEntry.hint')}
         icon="keyboard-outline"
-        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
