@@ -142,6 +142,21 @@ test('on a small phone, 3 bhari take 3 taps from the Sell tab, and each further 
     .toEqual([15_000, 5_000, 5_000]);
 });
 
+test('on a small phone, the products, quantity and payment of a sale are in view together', async ({
+  openPhone,
+}) => {
+  const office = await createGrassOffice();
+  await office.addProduct(TIMBER_FIELDS);
+  const phone = await openPhone({ email: office.clerk1.email, viewport: SMALL_PHONE_VIEWPORT });
+
+  await getRadio(phone, /Grass/).click();
+
+  for (const name of [/Grass/, /Sal wood/, '10', 'Digital']) {
+    await expect(getRadio(phone, name)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(phone.getButton('Customer')).toBeInViewport({ ratio: 1 });
+});
+
 test('on a small phone, a measured log fills the quantity', async ({ openPhone }) => {
   const office = await createOffice();
   await office.addProduct(TIMBER_FIELDS);

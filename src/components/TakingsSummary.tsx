@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useDeferredValue } from 'react';
 
-import { Row, Text } from '@/design-system';
+import { Column, Row, Text, useIsShortScreen } from '@/design-system';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
 import { useDatabaseQuery } from '@/store/database-hooks';
@@ -30,15 +30,22 @@ export function TakingsSummary({
     ),
   );
 
+  const isShortScreen = useIsShortScreen();
+  const Stack = isShortScreen ? Column : Row;
   return (
-    <Row accessible testID="takings" gap="sm" align="baseline">
-      <Text preset="headline" color="onHeader" shrinksToFit>
+    <Stack
+      accessible
+      testID="takings"
+      gap={isShortScreen ? 'none' : 'sm'}
+      align={isShortScreen ? 'stretch' : 'baseline'}
+    >
+      <Text preset={isShortScreen ? 'title' : 'headline'} color="onHeader" shrinksToFit>
         {takings ? formatMoneyCompact(takings.totalPaisa) : '…'}
       </Text>
       <Text preset="caption" color="onHeaderMuted" style={{ flexShrink: 1 }}>
         {takings &&
           t(isTicketsOnly ? 'tickets.takings' : 'sales.takings', { count: takings.billCount })}
       </Text>
-    </Row>
+    </Stack>
   );
 }

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { playHaptic } from '../haptics';
 import { createStyles } from '../theme';
-import type { Kind } from '../tokens/kinds';
-import { KindIcon } from './IconCircle';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
-import { Text } from './Text';
 
-const COMPACT_ICON_SIZE = 36;
-
-interface SelectableProps extends SpringPressableProps {
+export interface SelectableProps extends SpringPressableProps {
   /** Makes the control a radio button; leave it undefined for a plain button. */
   isSelected?: boolean;
 }
@@ -37,46 +31,7 @@ export function Selectable({
   );
 }
 
-interface KindTileProps extends Pick<
-  SelectableProps,
-  'isSelected' | 'onPress' | 'style' | 'disabled' | 'testID'
-> {
-  kind: Kind;
-  title: string;
-  caption?: string;
-  /** Puts a smaller icon beside the text, for half the height. */
-  isCompact?: boolean;
-}
-
-/** A product or ticket type in a grid; `style` sets its width. */
-export function KindTile({
-  kind,
-  title,
-  caption,
-  isCompact = false,
-  style,
-  ...props
-}: KindTileProps): ReactElement {
-  const styles = useStyles();
-  const align = isCompact ? 'left' : 'center';
-  return (
-    <Selectable {...props} style={[styles.tile, isCompact && styles.compactTile, style]}>
-      <KindIcon kind={kind} size={isCompact ? COMPACT_ICON_SIZE : undefined} />
-      <View style={isCompact ? styles.compactTileTexts : styles.tileTexts}>
-        <Text preset="label" align={align} numberOfLines={2}>
-          {title}
-        </Text>
-        {caption ? (
-          <Text preset="caption" color="muted" align={align}>
-            {caption}
-          </Text>
-        ) : null}
-      </View>
-    </Selectable>
-  );
-}
-
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
   surface: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
@@ -94,14 +49,4 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     outlineWidth: sizes.selectedBorder,
     outlineOffset: -sizes.selectedBorder,
   },
-  tile: {
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.card,
-  },
-  tileTexts: { alignSelf: 'stretch', gap: 2 },
-  compactTile: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
-  compactTileTexts: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '../theme';
 import type { Tone } from '../tokens/colors';
 import type { IconName } from '../tokens/icon-names';
+import { useIsShortScreen } from '../use-is-short-screen';
 import { type Action, Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
@@ -28,9 +29,10 @@ export function StateView({
   secondaryAction,
 }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={80} />
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
+      <IconCircle icon={icon} tone={tone} size={isShortScreen ? 64 : 80} />
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" preset="title" align="center">
           {title}
@@ -60,6 +62,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: { gap: spacing.sm, paddingVertical: spacing.sm },
   texts: { gap: spacing.xs, width: '100%', maxWidth: 320 },
   actions: { gap: spacing.xs, minWidth: 180, maxWidth: '100%', paddingTop: spacing.xs },
 }));

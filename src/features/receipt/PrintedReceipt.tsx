@@ -27,6 +27,7 @@ import type { Receipt, ReceiptLayoutProps } from './use-receipt';
 
 /** How far the paper reaches up over the header. */
 const PAPER_OVERLAP = 44;
+const SAVED_MARK_SIZE = 40;
 
 function ReceiptHeader({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ function ReceiptHeader({ receipt }: { receipt: Receipt }): ReactElement {
   const payment = t(`common.payment.${bill.payment}`);
   return (
     <GradientHeader style={styles.header}>
-      <Row>
+      <Row gap="sm">
         {isNew && !billVoid ? (
           <View style={styles.savedMark}>
             <Icon name="check-bold" style={{ color: colors.valid }} />
@@ -112,11 +113,11 @@ export function PrintedReceipt({ receipt, changeDuePaisa }: ReceiptLayoutProps):
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   header: { paddingBottom: PAPER_OVERLAP + spacing.md, marginBottom: -PAPER_OVERLAP },
   savedMark: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    width: SAVED_MARK_SIZE,
+    height: SAVED_MARK_SIZE,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

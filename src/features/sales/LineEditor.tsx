@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, createStyles, Icon, Stepper, Text } from '@/design-system';
+import { Card, createStyles, Icon, Stepper, Text, useIsShortScreen } from '@/design-system';
 import { LIMITS } from '@/domain/limits';
 import { THOUSANDTHS_PER_UNIT } from '@/domain/quantity';
 import { isChhapanRequired } from '@/domain/sale';
@@ -61,12 +61,13 @@ export function LineEditor(): ReactElement {
   const styles = useStyles();
   const { lines } = useResolvedSale();
   const activeIndex = useSaleDraft((draft) => draft.activeIndex);
+  const isShortScreen = useIsShortScreen();
   const line = lines.find(({ lineIndex }) => lineIndex === activeIndex);
   if (line) return <ActiveLineEditor line={line} />;
   return (
-    <View style={styles.prompt}>
+    <View style={[styles.prompt, isShortScreen && styles.shortPrompt]}>
       <Icon name="arrow-up" color="muted" />
-      <Text color="muted" align="center">
+      <Text color="muted" align="center" style={styles.promptText}>
         {t(lines.length === 0 ? 'sales.chooseProduct' : 'sales.chooseNextProduct')}
       </Text>
     </View>
@@ -87,4 +88,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
+  shortPrompt: { minHeight: sizes.touchTarget, flexDirection: 'row', paddingVertical: spacing.sm },
+  promptText: { flexShrink: 1 },
 }));

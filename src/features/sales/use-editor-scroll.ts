@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { type RefObject, useCallback, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
+import { type ScrollView, useWindowDimensions } from 'react-native';
 
 import { getActiveLine, type SaleDraft, type SaleDraftStore } from './sale-draft.store';
 
@@ -15,18 +15,23 @@ function getLayoutKey(draft: SaleDraft): string {
 /** Returns a ref for the form's scroll view, which keeps the next step in view on a short screen. */
 export function useEditorScroll(store: SaleDraftStore): RefObject<ScrollView | null> {
   const scrollRef = useRef<ScrollView>(null);
+  const { height: windowHeight } = useWindowDimensions();
+  const scrollToNextStep = useCallback(() => {
+    requestAnimationFrame(() => {
+      if (store.getState().lines.length === 0) scrollRef.current?.scrollTo({ y: 0 });
+      else scrollRef.current?.scrollToEnd();
+    });
+  }, [store]);
+
+  useEffect(scrollToNextStep, [scrollToNextStep, windowHeight]);
   useFocusEffect(
     useCallback(() => {
-      function scrollToNextStep(): void {
-        if (store.getState().lines.length === 0) scrollRef.current?.scrollTo({ y: 0 });
-        else scrollRef.current?.scrollToEnd();
-      }
-      requestAnimationFrame(scrollToNextStep);
+      scrollToNextStep();
       return store.subscribe((draft, previousDraft) => {
         const hasLayoutChanged = getLayoutKey(draft) !== getLayoutKey(previousDraft);
-        if (hasLayoutChanged && draft.lines.length > 0) requestAnimationFrame(scrollToNextStep);
+        if (hasLayoutChanged && draft.lines.length > 0) scrollToNextStep();
       });
-    }, [store]),
+    }, [store, scrollToNextStep]),
   );
   return scrollRef;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { createStyles, KindTile } from '@/design-system';
+import { createStyles, KindTile, useIsShortScreen } from '@/design-system';
 import type { TicketType } from '@/domain/catalog';
 import { calculateTicketTotal } from '@/domain/ticket';
 import { useFormatter, useTranslation } from '@/i18n';
@@ -18,6 +18,7 @@ export function TicketTypeTile({ ticketType }: { ticketType: TicketType }): Reac
       kind={ticketType.kind}
       title={formatName(ticketType)}
       caption={t(ticketType.flatFee ? 'tickets.startingPrice' : 'tickets.adultPrice', { price })}
+      layout={useIsShortScreen() ? 'row' : 'column'}
       onPress={() => router.navigate(`/issue-ticket/${ticketType.id}`)}
       style={styles.tile}
     />
