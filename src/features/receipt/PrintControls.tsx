@@ -2,6 +2,7 @@ import { type ReactElement, useSyncExternalStore } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { Button, type IconName, StatusPill, type Tone } from '@/design-system';
+import { parseBillNumber } from '@/domain/bill-number';
 import type { Bill, PrintState } from '@/domain/bills';
 import { useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
@@ -39,12 +40,17 @@ export function PrintStatusPill({ bill }: { bill: Bill }): ReactElement {
   );
 }
 
-/** Prints the original of a bill that no printer has been sent, and otherwise a copy. */
+/**
+ * Prints the original of this phone's bill if no printer has been sent it, and otherwise a copy.
+ * Another phone's `printState` may be out of date, so its bills always print as copies.
+ */
 export function PrintButton({ bill, style }: { bill: Bill; style: ViewStyle }): ReactElement {
   const { t } = useTranslation();
   const printBill = usePrintBill();
   const state = usePrintState(bill);
-  const isOriginal = state === 'unprinted';
+  const { deviceShort } = useOffice().session;
+  const isOriginal =
+    state === 'unprinted' && parseBillNumber(bill.billNo)?.deviceShort === deviceShort;
   return (
     <Button
       style={style}

@@ -1,8 +1,10 @@
 import type { Bill } from '@/domain/bills';
 import * as billDocuments from '@/printing/documents/bill-document';
+import { SIMULATED_PRINTER_SETTINGS } from '@dev/printer/printer-simulation';
 import { buildProduct, buildSale, buildTicket, buildTicketType } from '@test/factories';
-import { act, advanceTime, screen } from '@test/render-app';
+import { act, advanceTime, fireEvent, screen } from '@test/render-app';
 import {
+  getSaveButton,
   listSales,
   PRINT_DURATION_MS,
   pressButton,
@@ -46,6 +48,42 @@ it('saves the next sale while a bill prints', async () => {
   await advanceTime(PRINT_DURATION_MS);
 
   expect(device.printer.store.getState().jobs).toHaveLength(2);
+});
+
+it("prints another phone's unprinted bill as a copy", async () => {
+  const sale = buildSale({ billNo: 'BAGH-D99-20270110-0001', printState: 'unprinted' });
+  const { database } = await renderReceipt(sale, 'clerk');
+
+  await pressButton('Reprint');
+  await advanceTime(PRINT_DURATION_MS);
+
+  expect(database.bills.get(sale.id)).toMatchObject({ printState: 'printed', copyCount: 1 });
+});
+
+it('prints the original of a bill that this phone issued before it had a printer', async () => {
+  const { app, database } = await renderCounter({ settings: { printerType: 'none' } });
+  await sellGrass();
+
+  await act(async () => app.settingsStore.getState().updateSettings(SIMULATED_PRINTER_SETTINGS));
+  await pressButton('Print');
+  await advanceTime(PRINT_DURATION_MS);
+
+  expect(listSales(database)).toMatchObject([{ printState: 'printed', copyCount: 0 }]);
+});
+
+it('starts one repeat sale, with no discard prompt, after two taps on "Sell again"', async () => {
+  const { t } = await renderCounter();
+  await sellGrass();
+
+  const button = screen.getByRole('button', { name: 'Sell Grass again' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(100);
+
+  expect(screen.queryByText(t('common.discardChanges.title'))).toBeNull();
+  expect(getSaveButton()).toHaveTextContent(/Rs 50\.00/);
 });
 
 it('changes no past bill or reprint after a price edit', async () => {

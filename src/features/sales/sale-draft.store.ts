@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PaymentMethod } from '@/domain/bills';
@@ -35,7 +36,7 @@ interface SaleDraftState extends SaleDraft {
 
 export type SaleDraftStore = StoreApi<SaleDraftState>;
 
-export const EMPTY_DRAFT: SaleDraft = {
+const EMPTY_DRAFT: SaleDraft = {
   lines: [],
   activeIndex: null,
   customerId: null,
@@ -45,12 +46,21 @@ export const EMPTY_DRAFT: SaleDraft = {
   showsAllErrors: false,
 };
 
+function createLine(productId: string): DraftLine {
+  return { productId, quantityText: '1', chhapanId: null };
+}
+
 export function getActiveLine({ lines, activeIndex }: SaleDraft): DraftLine | undefined {
   return activeIndex === null ? undefined : lines[activeIndex];
 }
 
 export function isDraftFilled({ lines, customerId }: SaleDraft): boolean {
   return lines.length > 0 || customerId !== null;
+}
+
+/** True when the draft holds only what one tap on the tile of `productId` enters. */
+export function isInitialDraftOf({ lines, customerId }: SaleDraft, productId: string): boolean {
+  return customerId === null && lines.length === 1 && shallow(lines[0], createLine(productId));
 }
 
 export function createSaleDraftStore(): SaleDraftStore {
@@ -62,7 +72,7 @@ export function createSaleDraftStore(): SaleDraftStore {
       if (getActiveLine(draft)?.productId === productId) return;
       const activeIndex = draft.activeIndex ?? draft.lines.length;
       const lines = [...draft.lines];
-      lines[activeIndex] = { productId, quantityText: '1', chhapanId: null };
+      lines[activeIndex] = createLine(productId);
       set({ lines, activeIndex, showsAllErrors: false });
     },
     updateActiveLine: (changes) =>

@@ -7,7 +7,7 @@ import { subscribeToRepeatSale } from '@/features/receipt';
 import { useTranslation } from '@/i18n';
 import { useOffice } from '@/store/office-context';
 
-import { isDraftFilled, type SaleDraftStore } from './sale-draft.store';
+import { isDraftFilled, isInitialDraftOf, type SaleDraftStore } from './sale-draft.store';
 
 /** The Android back button asks to discard a filled draft, and leaves the app from an empty one. */
 export function useBackButtonGuard(store: SaleDraftStore): void {
@@ -32,7 +32,8 @@ export function useRepeatSaleRequests(store: SaleDraftStore): void {
     () =>
       subscribeToRepeatSale(async (productId) => {
         const draft = store.getState();
-        if (isDraftFilled(draft) && !(await confirmDiscard(t))) return;
+        const hasChanges = isDraftFilled(draft) && !isInitialDraftOf(draft, productId);
+        if (hasChanges && !(await confirmDiscard(t))) return;
         draft.resetDraft();
         draft.selectProduct(productId);
       }),
