@@ -76,8 +76,8 @@ test('acceptance 12: a ticket that the admin voided scans as INVALID and leaves 
 }) => {
   const { office, counter } = await openCounter(openPhone, 'admin');
   const code = await issueTicket(counter);
-  const reader = await openPhone({ email: office.admin.email, route: '/reports' });
-  await expect(reader.page.getByTestId('report-total')).toHaveText('Rs 100.00', LIVE_UPDATE);
+  const reportPhone = await openPhone({ email: office.admin.email, route: '/reports' });
+  await expect(reportPhone.page.getByTestId('report-total')).toHaveText('Rs 100.00', LIVE_UPDATE);
   await counter.getButton(counter.t('receipt.moreActions')).click();
   await counter.getButton(counter.t('receipt.voidBill')).click();
   await counter.page.getByRole('radio', { name: counter.t('bills.void.reasons.mistake') }).click();
@@ -86,9 +86,9 @@ test('acceptance 12: a ticket that the admin voided scans as INVALID and leaves 
   const gate = await openPhone({ email: office.guard.email });
 
   await expect(await scanCode(gate, code)).toContainText(/INVALID.*Voided by the office/);
-  await expect(reader.page.getByTestId('report-total')).toHaveText('Rs 0.00', LIVE_UPDATE);
-  await expect(reader.getText(reader.t('bills.void.reasons.mistake'))).toBeVisible();
-  await expect(reader.getText('Rs 100 voided, left out of the totals.')).toBeVisible();
+  await expect(reportPhone.page.getByTestId('report-total')).toHaveText('Rs 0.00', LIVE_UPDATE);
+  await expect(reportPhone.getText(reportPhone.t('bills.void.reasons.mistake'))).toBeVisible();
+  await expect(reportPhone.getText('Rs 100 voided, left out of the totals.')).toBeVisible();
 });
 
 test('the first of two offline entries stands after three phones sync', async ({ openPhone }) => {

@@ -4,7 +4,7 @@ import type { LocalDatabase } from '@/local-db/local-database';
 
 import { buildProduct, TEST_DATE } from './factories';
 import { loadRasterizerResources } from './rasterizer-resources';
-import { advanceTime, fireEvent, renderApp, type RenderAppOptions, screen } from './render-app';
+import { press, renderApp, type RenderAppOptions, screen } from './render-app';
 import { createTestOffice } from './test-office';
 
 /** Longer than a bill takes on the simulated printer, reconnection attempts included. */
@@ -22,13 +22,8 @@ export function renderCounter(
   return renderApp({ ...options, testOffice });
 }
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
-}
-
-export const pressButton = (name: string | RegExp) => pressControl('button', name);
-export const pressRadio = (name: string | RegExp) => pressControl('radio', name);
+export const pressButton = (name: string | RegExp) => press(name);
+export const pressRadio = (name: string | RegExp) => press(name, 'radio');
 
 export function getSaveButton() {
   return screen.getByRole('button', { name: /Save & Print/ });

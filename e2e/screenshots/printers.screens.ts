@@ -4,7 +4,7 @@ const { email } = EXAMPLE_LOGINS.clerk1;
 
 function createSteps({ phone, capture }: ScenarioContext) {
   return {
-    tap: (name: string) => phone.getButton(name).last().click(),
+    tapButton: (name: string) => phone.getButton(name).last().click(),
     async captureWhenShown(name: string, text: string): Promise<void> {
       await phone.getText(text).last().waitFor();
       await capture(name);
@@ -14,22 +14,22 @@ function createSteps({ phone, capture }: ScenarioContext) {
 
 defineScenario('printer settings', { email, route: '/printer' }, async (context) => {
   const { phone, t } = context;
-  const { tap, captureWhenShown } = createSteps(context);
+  const { tapButton, captureWhenShown } = createSteps(context);
 
   await captureWhenShown('printer-ready', t('printers.status.ready'));
-  await tap(t('printers.test.title'));
+  await tapButton(t('printers.test.title'));
   await captureWhenShown('printer-test-question', t('printers.test.question'));
   await phone.setPrinter({ hasPaper: false });
-  await tap(t('printers.test.no'));
+  await tapButton(t('printers.test.no'));
   await captureWhenShown('printer-test-failed', t('common.actions.retry'));
   await phone.setPrinter({ hasPaper: true });
-  await tap(t('common.actions.retry'));
-  await tap(t('printers.test.stillNo'));
+  await tapButton(t('common.actions.retry'));
+  await tapButton(t('printers.test.stillNo'));
   await captureWhenShown('printer-test-unclear', t('printers.test.unclear'));
-  await tap(t('common.actions.done'));
+  await tapButton(t('common.actions.done'));
 
   await phone.setBluetooth({ adapterState: 'off' });
-  await tap(t('printers.checkAgain'));
+  await tapButton(t('printers.checkAgain'));
   await captureWhenShown('printer-fault', t('printers.status.bluetooth_off'));
   await phone.getText(t('printers.types.none.hint')).click();
   await captureWhenShown('printer-none', t('printers.connect'));
@@ -45,13 +45,13 @@ defineScenario(
   { email, route: '/printer', isPrinterPaired: false, settings: { printerType: 'none' } },
   async (context) => {
     const { phone, t } = context;
-    const { tap, captureWhenShown } = createSteps(context);
+    const { tapButton, captureWhenShown } = createSteps(context);
 
     await phone.setBluetooth({ permission: 'denied' });
-    await tap(t('printers.connect'));
+    await tapButton(t('printers.connect'));
     await captureWhenShown('pairing-denied', t('printers.bluetoothProblems.denied.title'));
     await phone.setBluetooth({ permission: 'blocked' });
-    await tap(t('printers.pairing.allow'));
+    await tapButton(t('printers.pairing.allow'));
     await captureWhenShown('pairing-blocked', t('printers.bluetoothProblems.blocked.title'));
     await phone.setBluetooth({ permission: 'granted', adapterState: 'unsupported' });
     await captureWhenShown(
@@ -63,14 +63,14 @@ defineScenario(
 
     await phone.setBluetooth({ adapterState: 'on', isLocationOff: true });
     await captureWhenShown('pairing-paired', t('printers.pairing.scanHint'));
-    await tap(t('printers.pairing.scan'));
+    await tapButton(t('printers.pairing.scan'));
     await captureWhenShown('pairing-location-off', t('printers.scanProblems.location_off.title'));
     await phone.setBluetooth({ isLocationOff: false, findsNothing: true });
-    await tap(t('printers.pairing.scan'));
+    await tapButton(t('printers.pairing.scan'));
     await captureWhenShown('pairing-nothing-found', t('printers.scanProblems.nothing_found.title'));
     await phone.setBluetooth({ findsNothing: false, failsPairing: true });
-    await tap(t('printers.pairing.scan'));
-    await tap('MPT-II');
+    await tapButton(t('printers.pairing.scan'));
+    await tapButton('MPT-II');
     await captureWhenShown('pairing-failed', t('printers.pairing.failed'));
   },
 );

@@ -16,8 +16,12 @@ defineScenario(
     await fillField(t('paper.ticket.leadName'), 'Ram Mahato');
     await capture('issue-ticket');
 
-    await phone.getButton(t('common.actions.back')).click();
-    await phone.getButton(t('common.actions.discard')).click();
+    await phone.setAirplaneMode(true);
+    await phone.getButton(t('tickets.issueAndPrint')).click();
+    await phone.getText(t('receipt.print.states.printed')).waitFor();
+    await capture('receipt-ticket');
+
+    await phone.getButton(t('receipt.home')).click();
     await phone.getButton(t('common.ticketKinds.jeep_safari')).click();
     await page.getByRole('radio', { name: t('common.days.tomorrow') }).click();
     await fillField(t('tickets.bands.adults'), '11');

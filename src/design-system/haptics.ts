@@ -10,22 +10,22 @@ type Pulse = () => Promise<void>;
 
 const PULSE_INTERVAL_MS = 160;
 
-const light: Pulse = () => impactAsync(ImpactFeedbackStyle.Light);
-const medium: Pulse = () => impactAsync(ImpactFeedbackStyle.Medium);
-const heavy: Pulse = () => impactAsync(ImpactFeedbackStyle.Heavy);
+const playLightPulse: Pulse = () => impactAsync(ImpactFeedbackStyle.Light);
+const playMediumPulse: Pulse = () => impactAsync(ImpactFeedbackStyle.Medium);
+const playHeavyPulse: Pulse = () => impactAsync(ImpactFeedbackStyle.Heavy);
 
 /** Verdicts differ in pulse count and strength, so a guard can tell them apart without looking. */
 const HAPTIC_PATTERNS = {
   select: [() => selectionAsync()],
   save: [() => notificationAsync(NotificationFeedbackType.Success)],
   error: [() => notificationAsync(NotificationFeedbackType.Error)],
-  confirm: [medium],
-  valid: [heavy],
-  unconfirmed: [light, heavy],
-  used: [heavy, heavy],
-  outsideValidity: [heavy, heavy, heavy],
-  unknown: [light, light, light],
-  invalid: [heavy, heavy, heavy, heavy],
+  confirm: [playMediumPulse],
+  valid: [playHeavyPulse],
+  unconfirmed: [playLightPulse, playHeavyPulse],
+  used: [playHeavyPulse, playHeavyPulse],
+  outsideValidity: [playHeavyPulse, playHeavyPulse, playHeavyPulse],
+  unknown: [playLightPulse, playLightPulse, playLightPulse],
+  invalid: [playHeavyPulse, playHeavyPulse, playHeavyPulse, playHeavyPulse],
 } satisfies Record<string, Pulse[]>;
 
 export type HapticPattern = keyof typeof HAPTIC_PATTERNS;

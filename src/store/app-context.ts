@@ -32,6 +32,10 @@ export function useSettings<Value>(select: (settings: SettingsState) => Value): 
   return useStore(useApp().settingsStore, select);
 }
 
+export function useHasPrinter(): boolean {
+  return useSettings(({ printerType }) => printerType !== 'none');
+}
+
 export function useSessionState<Value>(select: (state: SessionState) => Value): Value {
   return useStore(useApp().sessionStore, select);
 }

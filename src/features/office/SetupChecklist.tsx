@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import { useSettings } from '@/store/app-context';
+import { useHasPrinter } from '@/store/app-context';
 import { useDatabaseQuery, useLastSyncAt } from '@/store/database-hooks';
 import { useOffice, usePermission } from '@/store/office-context';
 
@@ -36,7 +36,7 @@ export function SetupChecklist(): ReactElement | null {
   const styles = useStyles();
   const { database } = useOffice();
   const isAdmin = usePermission('manageOffice');
-  const hasPrinter = useSettings((settings) => settings.printerType !== 'none');
+  const hasPrinter = useHasPrinter();
   const { hasPrices, hasStaff, isDismissed } = useDatabaseQuery(
     ['product', 'ticketType', 'staff', 'metadata'],
     querySetupState,

@@ -1,3 +1,3 @@
 export { detectBuiltInPrinter } from './detect-built-in-printer';
-export { PairPrinterScreen } from './screens/PairPrinterScreen';
-export { PrinterScreen } from './screens/PrinterScreen';
+export { PairPrinterScreen } from './PairPrinterScreen';
+export { PrinterScreen } from './PrinterScreen';

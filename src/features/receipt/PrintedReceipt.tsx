@@ -16,7 +16,7 @@ import {
   useTheme,
 } from '@/design-system';
 import { useFormatter, useTranslation } from '@/i18n';
-import { useSettings } from '@/store/app-context';
+import { useHasPrinter } from '@/store/app-context';
 
 import { ChangeDueCard } from './ChangeDueCard';
 import { goHome, NextBillButton } from './NextBillButton';
@@ -79,7 +79,7 @@ function ReceiptHeader({ receipt }: { receipt: Receipt }): ReactElement {
 export function PrintedReceipt({ receipt, changeDuePaisa }: ReceiptLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasPrinter = useSettings(({ printerType }) => printerType !== 'none');
+  const hasPrinter = useHasPrinter();
   const { bill, billVoid, document } = receipt;
   return (
     <Screen

@@ -5,7 +5,7 @@ import { IconButton, ListGroup, ListRow, Sheet } from '@/design-system';
 import { VoidBillSheet } from '@/features/bills';
 import { useTranslation } from '@/i18n';
 import { renderDocumentHtml } from '@/printing';
-import { useServices, useSettings } from '@/store/app-context';
+import { useHasPrinter, useServices } from '@/store/app-context';
 import { usePermission } from '@/store/office-context';
 import { showToast } from '@/store/toast.store';
 
@@ -17,7 +17,7 @@ export function ReceiptMenu({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const { files } = useServices();
   const canVoid = usePermission('manageOffice');
-  const hasPrinter = useSettings(({ printerType }) => printerType !== 'none');
+  const hasPrinter = useHasPrinter();
   const [openSheet, setOpenSheet] = useState<'menu' | 'void' | null>(null);
   const { bill, billVoid, document } = receipt;
   const closeSheet = (): void => setOpenSheet(null);

@@ -5,7 +5,7 @@ import { goBack } from '@/components/navigation';
 import { StandardStateView } from '@/components/StandardStateView';
 import { Screen } from '@/design-system';
 import { parseCount } from '@/domain/quantity';
-import { useSettings } from '@/store/app-context';
+import { useHasPrinter } from '@/store/app-context';
 
 import { OnScreenReceipt } from './OnScreenReceipt';
 import { PrintedReceipt } from './PrintedReceipt';
@@ -14,7 +14,7 @@ import { useReceipt } from './use-receipt';
 export function ReceiptScreen(): ReactElement {
   const params = useLocalSearchParams<{ id: string; changeDuePaisa?: string }>();
   const receipt = useReceipt(params.id);
-  const hasPrinter = useSettings(({ printerType }) => printerType !== 'none');
+  const hasPrinter = useHasPrinter();
 
   if (receipt === null) {
     return (

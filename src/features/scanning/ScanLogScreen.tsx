@@ -6,7 +6,7 @@ import { CardList, HeroCard, Row, Screen, StateView, Text } from '@/design-syste
 import type { Scan } from '@/domain/scans';
 import { useFormatter, useTranslation } from '@/i18n';
 import type { LocalDatabase } from '@/local-db/local-database';
-import { useDatabaseQuery } from '@/store/database-hooks';
+import { useDatabaseQuery, useLastSyncAt } from '@/store/database-hooks';
 import { useTimeValue, useToday } from '@/store/time-hooks';
 
 import { ScanLogRow } from './ScanLogRow';
@@ -14,10 +14,6 @@ import { useHeadCount } from './use-head-count';
 
 function compareLatestFirst(first: Scan, second: Scan): number {
   return Number(first.at < second.at) - Number(first.at > second.at);
-}
-
-function queryLastSyncAt(database: LocalDatabase): string | undefined {
-  return database.metadata.get('lastSyncAt');
 }
 
 export function ScanLogScreen(): ReactElement {
@@ -60,7 +56,7 @@ function LogSummary({ scanCount }: { scanCount: number }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatter();
   const headCount = useHeadCount();
-  const lastSyncAt = useDatabaseQuery(['metadata'], queryLastSyncAt);
+  const lastSyncAt = useLastSyncAt();
   const syncText = useTimeValue((now) =>
     lastSyncAt === undefined
       ? t('scanning.log.neverSynced')

@@ -366,7 +366,7 @@ describe('the camera permission', () => {
     },
   );
 
-  it('gives way to a retry and manual entry when the camera fails to start', async () => {
+  it('is followed by a retry button and manual entry when the camera fails to start', async () => {
     const { device } = await renderCheckpoint();
 
     act(() => device.state.scanner?.onUnavailable());

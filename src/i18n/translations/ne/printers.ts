@@ -12,7 +12,7 @@ export const printers: Translation<typeof english> = {
     message: 'ग्राहकले बिल र QR कोडको फोटो खिच्न सक्छन्।',
   },
   types: {
-    sunmi: { title: 'यसैको प्रिन्टर', hint: 'यो Sunmi मेसिनमा भेटियो' },
+    sunmi: { title: 'मेसिनकै प्रिन्टर', hint: 'यो Sunmi मेसिनमा भेटियो' },
     bluetooth: { title: 'ब्लुटुथ प्रिन्टर', hint: 'थर्मल बिल प्रिन्टर', changeHint: 'अर्को छान्न थिच्नुहोस्' },
     none: { title: 'प्रिन्टर छैन', hint: 'बिल स्क्रिनमा देखाउने' },
   },
@@ -52,7 +52,7 @@ export const printers: Translation<typeof english> = {
     printingHint: 'प्रिन्टरमा एउटा छोटो पाना पठाइँदै छ।',
     question: 'प्रिन्ट सफा आयो?',
     secondQuestion: 'यो पटक सफा आयो?',
-    questionHint: 'अक्षर र QR कोड प्रस्ट हुनुपर्छ, अनौठा चिन्ह हुनुहुँदैन।',
+    questionHint: 'अक्षर र QR कोड प्रस्ट हुनुपर्छ, अनौठा चिह्न हुनुहुँदैन।',
     yes: 'हो, सफा आयो',
     no: 'आएन, अर्को तरिकाले गर्ने',
     stillNo: 'अझै सफा आएन',

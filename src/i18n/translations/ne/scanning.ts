@@ -67,7 +67,7 @@ export const scanning: Translation<typeof english> = {
     edit: 'कोड सच्याउनुहोस्',
   },
   camera: {
-    allow: 'क्यामेरा अनुमति दिनुहोस्',
+    allow: 'क्यामेराको अनुमति दिनुहोस्',
     undetermined: {
       title: 'क्यामेराले स्क्यान गर्नुहोस्',
       message: 'क्यामेराले टिकट र पुर्जीको QR कोड पढ्छ। फोटो खिच्दैन।',

@@ -6,7 +6,7 @@ import { isLikelyPrinter } from '@/printing/printers/sort-devices';
 import type { BluetoothDevice } from '@/services/bluetooth-transport';
 import { useSettings } from '@/store/app-context';
 
-import type { DevicePairing } from '../hooks/use-device-pairing';
+import type { DevicePairing } from './use-device-pairing';
 
 interface DeviceRowProps {
   device: BluetoothDevice;

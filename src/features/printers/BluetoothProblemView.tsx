@@ -4,7 +4,7 @@ import { type Action, type IconName, StateView } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/store/app-context';
 
-import type { BluetoothProblem } from '../hooks/use-bluetooth-access';
+import type { BluetoothProblem } from './use-bluetooth-access';
 
 const PROBLEM_ICONS: Record<BluetoothProblem, IconName> = {
   unsupported: 'cellphone-off',

@@ -7,7 +7,7 @@ import { ListGroup, RadioRow, SectionHeader } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { useServices, useSettings } from '@/store/app-context';
 
-import { DEVICE_QUERY_OPTIONS } from '../hooks/device-query-options';
+import { DEVICE_QUERY_OPTIONS } from './device-query-options';
 
 const NO_BLUETOOTH_DEVICE = { printerAddress: null, printerName: null };
 

@@ -6,12 +6,12 @@ import { Button, ListGroup, Screen, SectionHeader, SkeletonList } from '@/design
 import { useTranslation } from '@/i18n';
 import type { BluetoothDevice } from '@/services/bluetooth-transport';
 
-import { BluetoothProblemView } from '../components/BluetoothProblemView';
-import { DeviceRow } from '../components/DeviceRow';
-import { ScanNotice } from '../components/ScanNotice';
-import { useBluetoothAccess } from '../hooks/use-bluetooth-access';
-import { useDevicePairing } from '../hooks/use-device-pairing';
-import { useDeviceScan } from '../hooks/use-device-scan';
+import { BluetoothProblemView } from './BluetoothProblemView';
+import { DeviceRow } from './DeviceRow';
+import { ScanNotice } from './ScanNotice';
+import { useBluetoothAccess } from './use-bluetooth-access';
+import { useDevicePairing } from './use-device-pairing';
+import { useDeviceScan } from './use-device-scan';
 
 function returnToPrinterScreen(): void {
   router.dismissTo('/printer');

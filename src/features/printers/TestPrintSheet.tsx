@@ -4,7 +4,7 @@ import { Button, Sheet, StateView } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { showToast } from '@/store/toast.store';
 
-import type { TestPrint } from '../hooks/use-test-print';
+import type { TestPrint } from './use-test-print';
 import { FAULT_ICONS } from './fault-icons';
 
 export function TestPrintSheet(testPrint: TestPrint): ReactElement {
@@ -12,7 +12,7 @@ export function TestPrintSheet(testPrint: TestPrint): ReactElement {
   return (
     <Sheet
       isOpen={testPrint.step.name !== 'idle'}
-      onClose={testPrint.cancel}
+      onClose={testPrint.endTest}
       title={t('printers.test.title')}
       footer={<StepActions {...testPrint} />}
     >
@@ -66,11 +66,11 @@ function StepActions({
   printPage,
   confirmClear,
   reportUnclear,
-  cancel,
+  endTest,
 }: TestPrint): ReactElement {
   const { t } = useTranslation();
 
-  function finishTest(): void {
+  function acceptTest(): void {
     confirmClear();
     showToast({ tone: 'success', message: t('printers.test.passed') });
   }
@@ -79,7 +79,7 @@ function StepActions({
     case 'question':
       return (
         <>
-          <Button icon="check" label={t('printers.test.yes')} onPress={finishTest} />
+          <Button icon="check" label={t('printers.test.yes')} onPress={acceptTest} />
           <Button
             variant="secondary"
             label={t(step.isOtherMode ? 'printers.test.stillNo' : 'printers.test.no')}
@@ -90,7 +90,7 @@ function StepActions({
     case 'failed':
       return <Button icon="refresh" label={t('common.actions.retry')} onPress={printPage} />;
     case 'unclear':
-      return <Button label={t('common.actions.done')} onPress={cancel} />;
+      return <Button label={t('common.actions.done')} onPress={endTest} />;
     default:
       return <Button isLoading label={t('printers.test.title')} onPress={printPage} />;
   }

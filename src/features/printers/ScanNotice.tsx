@@ -4,7 +4,7 @@ import { Banner, SkeletonList, Text } from '@/design-system';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/store/app-context';
 
-import type { DeviceScan } from '../hooks/use-device-scan';
+import type { DeviceScan } from './use-device-scan';
 
 const SETTINGS_PAGES = { blocked: 'app', location_off: 'location' } as const;
 

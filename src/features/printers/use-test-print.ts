@@ -18,7 +18,7 @@ export interface TestPrint {
   printPage: () => void;
   confirmClear: () => void;
   reportUnclear: () => void;
-  cancel: () => void;
+  endTest: () => void;
 }
 
 const OTHER_IMAGE_MODE: Record<ImageMode, ImageMode> = { raster: 'column', column: 'raster' };
@@ -67,7 +67,7 @@ export function useTestPrint(onJobEnded: () => void): TestPrint {
       updateSettings({ imageMode: OTHER_IMAGE_MODE[imageMode] });
       void printPage();
     },
-    cancel() {
+    endTest() {
       restoreImageMode();
       setStep({ name: 'idle' });
     },

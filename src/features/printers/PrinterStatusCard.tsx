@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { Badge, Button, Card, Column, IconButton, IconCircle, Row, Text } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import { useSettings } from '@/store/app-context';
+import { useHasPrinter } from '@/store/app-context';
 
-import { usePrinterName } from '../hooks/use-printer-name';
-import type { PrinterStatusCheck } from '../hooks/use-printer-status';
+import { usePrinterName } from './use-printer-name';
+import type { PrinterStatusCheck } from './use-printer-status';
 import { FAULT_ICONS } from './fault-icons';
 
 const ICON_SIZE = 56;
@@ -14,7 +14,7 @@ const ICON_SIZE = 56;
 export function PrinterStatusCard({ status, checkStatus }: PrinterStatusCheck): ReactElement {
   const { t } = useTranslation();
   const printerName = usePrinterName();
-  const hasPrinter = useSettings((settings) => settings.printerType !== 'none');
+  const hasPrinter = useHasPrinter();
 
   if (!hasPrinter) {
     return (

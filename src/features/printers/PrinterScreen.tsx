@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { goBack } from '@/components/navigation';
 import { Button, Screen } from '@/design-system';
 import { useTranslation } from '@/i18n';
-import { useSettings } from '@/store/app-context';
+import { useHasPrinter } from '@/store/app-context';
 
-import { PaperSettings } from '../components/PaperSettings';
-import { PrinterStatusCard } from '../components/PrinterStatusCard';
-import { PrinterTypeChoices } from '../components/PrinterTypeChoices';
-import { TestPrintSheet } from '../components/TestPrintSheet';
-import { usePrinterStatus } from '../hooks/use-printer-status';
-import { useTestPrint } from '../hooks/use-test-print';
+import { PaperSettings } from './PaperSettings';
+import { PrinterStatusCard } from './PrinterStatusCard';
+import { PrinterTypeChoices } from './PrinterTypeChoices';
+import { TestPrintSheet } from './TestPrintSheet';
+import { usePrinterStatus } from './use-printer-status';
+import { useTestPrint } from './use-test-print';
 
 export function PrinterScreen(): ReactElement {
   const { t } = useTranslation();
-  const hasPrinter = useSettings((settings) => settings.printerType !== 'none');
+  const hasPrinter = useHasPrinter();
   const statusCheck = usePrinterStatus();
   const testPrint = useTestPrint(statusCheck.checkStatus);
 
