@@ -53,12 +53,12 @@ export class JsonStore {
     return value;
   }
 
-  /** As `readRow`, for the values whose JSON text contains `substring`. */
-  readRows<Value>(partition: string, hasShape: ShapeCheck, substring = ''): Value[] {
+  /** As `readRow`, for every value of `partition`. */
+  readRows<Value>(partition: string, hasShape: ShapeCheck): Value[] {
     const values: Value[] = [];
     for (const key of this.keys.getKeys(partition)) {
       const text = this.storage.getString(key);
-      if (!text?.includes(substring)) continue;
+      if (text === undefined) continue;
       const value = parseObject<Value>(text, hasShape);
       if (value === undefined) this.discardRow(partition, key.slice(partition.length + 1));
       else values.push(value);

@@ -48,7 +48,7 @@ export class PassRepository {
   private getSignatureIndex(date: string): Map<string, string> {
     let index = this.signatureIndexes.get(date);
     if (index === undefined) {
-      const passes = this.table.getPartition(date).listContaining('');
+      const passes = this.table.getPartition(date).listUncached();
       index = new Map(passes.map(({ id, code }) => [getSignature(code), id]));
       this.signatureIndexes.set(date, index);
     }

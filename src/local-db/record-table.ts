@@ -32,9 +32,9 @@ export class RecordTable<TableRow extends Row> {
     return Array.from(this.cachedRows.values());
   }
 
-  /** Returns the rows whose JSON text contains `substring`, without filling the cache. */
-  listContaining(substring: string): TableRow[] {
-    return this.store.readRows(this.partition, this.hasShape, substring);
+  /** Reads every row without filling the cache. */
+  listUncached(): TableRow[] {
+    return this.store.readRows(this.partition, this.hasShape);
   }
 
   /** Checks the row's JSON text, without parsing it. */

@@ -64,6 +64,6 @@ export async function readEveryRow(phone: Phone, adminEmail: string): Promise<vo
   }
   const { bills, passes, scans } = database;
   for (const table of [bills.table, passes.table, scans.table, scans.firstEntries]) {
-    for (const date of table.listDates()) table.getPartition(date).listContaining('');
+    for (const date of table.listDates()) table.getPartition(date).listUncached();
   }
 }
