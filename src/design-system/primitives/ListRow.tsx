@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 /** The glyph has wide side bearings, which would take width from the title. */
 const CHEVRON_STYLE = { marginHorizontal: -6 };
+/** Such a title is narrower than its usual basis, which would wrap `value` needlessly. */
+const SHORT_TITLE_LENGTH = 6;
 
 export interface ListRowProps extends Pick<
   SpringPressableProps,
@@ -50,7 +52,11 @@ export function ListRow({
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
         <View style={styles.titleLine}>
-          <Text preset="bodyStrong" numberOfLines={2} style={styles.title}>
+          <Text
+            preset="bodyStrong"
+            numberOfLines={2}
+            style={[styles.title, title.length <= SHORT_TITLE_LENGTH && styles.shortTitle]}
+          >
             {title}
           </Text>
           {value ? (
@@ -99,5 +105,6 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  shortTitle: { flexBasis: 'auto' },
   extra: { marginTop: spacing.xs, gap: spacing.xs },
 }));

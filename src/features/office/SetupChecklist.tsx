@@ -48,7 +48,7 @@ export function SetupChecklist(): ReactElement | null {
   if (!isAdmin || !hasSynced || isDismissed || nextStep === undefined) return null;
 
   const doneCount = STEPS.filter(({ key }) => isDone[key]).length;
-  const progress = t('office.setup.progress', { doneCount, stepCount: STEPS.length });
+  const stepCounts = { doneCount, stepCount: STEPS.length };
   const dismissButton = (
     <IconButton
       icon="close"
@@ -63,7 +63,7 @@ export function SetupChecklist(): ReactElement | null {
       <ShortcutRow
         icon={nextStep.icon}
         title={t(`office.setup.${nextStep.key}.title`)}
-        detail={progress}
+        detail={t('office.setup.shortProgress', stepCounts)}
         trailing={dismissButton}
         onPress={() => router.push(nextStep.route)}
       />
@@ -79,7 +79,7 @@ export function SetupChecklist(): ReactElement | null {
               {t('office.setup.title')}
             </Text>
             <Text preset="caption" color="muted">
-              {progress}
+              {t('office.setup.progress', stepCounts)}
             </Text>
           </Column>
           {dismissButton}

@@ -118,7 +118,7 @@ describe('the setup checklist', () => {
 
     await renderApp({ signInAs: 'admin', testOffice });
 
-    expect(screen.queryByText(/of 3 done/)).toBeNull();
+    expect(screen.queryByLabelText('Hide the setup steps')).toBeNull();
   });
 
   it("is absent until the phone's first sync has finished", async () => {
@@ -128,13 +128,13 @@ describe('the setup checklist', () => {
     await signInThroughBrowser(device, testOffice.staff.admin.email);
 
     expect(view.getPathname()).toBe('/');
-    expect(screen.queryByText(/of 3 done/)).toBeNull();
+    expect(screen.queryByLabelText('Hide the setup steps')).toBeNull();
   });
 
   it('is absent for a clerk', async () => {
     await renderApp({ signInAs: 'clerk', settings: noPrinter });
 
-    expect(screen.queryByText(/of 3 done/)).toBeNull();
+    expect(screen.queryByLabelText('Hide the setup steps')).toBeNull();
   });
 
   it('stays dismissed after a restart', async () => {
@@ -145,6 +145,6 @@ describe('the setup checklist', () => {
     await renderApp({ signInAs: null, device, testOffice });
 
     expect(screen.getByRole('tab', { name: 'Sell' })).toBeSelected();
-    expect(screen.queryByText(/of 3 done/)).toBeNull();
+    expect(screen.queryByLabelText('Hide the setup steps')).toBeNull();
   });
 });

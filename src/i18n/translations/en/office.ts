@@ -2,8 +2,9 @@ export const office = {
   setup: {
     title: 'Get your counter ready',
     progress: '{{doneCount}} of {{stepCount}} done',
+    shortProgress: '{{doneCount}}/{{stepCount}}',
     dismiss: 'Hide the setup steps',
-    prices: { title: 'Add prices', hint: 'Products and tickets you sell' },
+    prices: { title: 'Add prices', hint: 'Products and tickets' },
     printer: { title: 'Pair a printer', hint: 'Bluetooth or Sunmi' },
     staff: { title: 'Invite staff', hint: 'Clerks and guards' },
   },

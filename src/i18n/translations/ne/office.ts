@@ -5,6 +5,7 @@ export const office: Translation<typeof english> = {
   setup: {
     title: 'काउन्टर तयार गर्नुहोस्',
     progress: '{{stepCount}} मध्ये {{doneCount}} भयो',
+    shortProgress: '{{doneCount}}/{{stepCount}}',
     dismiss: 'तयारीका काम लुकाउनुहोस्',
     prices: { title: 'दररेट थप्नुहोस्', hint: 'बेच्ने वन पैदावार र टिकट' },
     printer: { title: 'प्रिन्टर जोड्नुहोस्', hint: 'ब्लुटुथ वा Sunmi' },
