@@ -65,10 +65,12 @@ defineScenario('sync', { email: clerk1.email, route: '/sync' }, async (context) 
   await phone.setAirplaneMode(false);
   await phone.getText(t('sync.reasons.total_mismatch')).waitFor();
   await capture('sync-rejected');
+});
 
+defineScenario('crash', { email: guard.email }, async ({ phone, page, t, capture }) => {
   await page.evaluate(() => {
     const keys = Object.keys(localStorage).filter((key) => key.endsWith('formatVersion'));
-    for (const key of keys) localStorage.setItem(key, '999');
+    for (const key of keys) localStorage.setItem(key, JSON.stringify({ value: 999 }));
   });
   await page.reload();
   await phone.getButton(t('home.crash.restart')).waitFor();
