@@ -33,7 +33,7 @@ export function ClosingRow({ closing }: { closing: Closing }): ReactElement {
       leading={<Avatar name={closing.clerkName} />}
       title={closing.clerkName}
       subtitle={[formatTime(closing.createdAt), billCountText, closing.deviceShort].join(' · ')}
-      value={formatMoneyCompact(closing.countedCash)}
+      value={t('closings.close.counted', { amount: formatMoneyCompact(closing.countedCash) })}
       trailing={null}
       onPress={openClosing}
     >
