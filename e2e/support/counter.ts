@@ -31,3 +31,12 @@ export const TIMBER_FIELDS = {
   unitPrice: 180_000,
   requiresChhapan: true,
 } as const;
+
+/** Finishes the open closing form, and waits for the slip. */
+export async function closeDay(phone: Phone, countedCash: string): Promise<void> {
+  const { t } = phone;
+  await phone.page.getByLabel(t('closings.fields.countedCash')).fill(countedCash);
+  await phone.getButton(t('closings.close.title')).click();
+  await phone.getButton(t('closings.close.confirm')).click();
+  await phone.getText(t('closings.slip.title')).waitFor();
+}

@@ -37,3 +37,22 @@ export async function scanCode(phone: Phone, code: string): Promise<Locator> {
   await phone.showCodeToCamera(null);
   return sheet;
 }
+
+export async function admitVisitor(
+  phone: Phone,
+  code: string,
+  expectedTitle: string,
+): Promise<void> {
+  const sheet = await scanCode(phone, code);
+  await expect(sheet.getByText(expectedTitle, { exact: true })).toBeVisible();
+  await phone.getButton(phone.t('scanning.confirmEntry')).click();
+  await expect(sheet).toBeHidden();
+}
+
+export async function waitUntilCodeIsStored(phone: Phone, code: string): Promise<void> {
+  await phone.page.waitForFunction(
+    (text) => Object.values<string>(localStorage).some((value) => value.includes(text)),
+    code,
+    { polling: 100 },
+  );
+}
