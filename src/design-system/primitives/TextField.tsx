@@ -9,6 +9,24 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+type FocusHandlers = Pick<TextInputProps, 'onFocus' | 'onBlur'>;
+
+/** Returns whether an input has the focus, and the handlers to pass to it. */
+function useFocusState({ onFocus, onBlur }: FocusHandlers): [boolean, FocusHandlers] {
+  const [isFocused, setIsFocused] = useState(false);
+  const handlers: FocusHandlers = {
+    onFocus(event) {
+      setIsFocused(true);
+      onFocus?.(event);
+    },
+    onBlur(event) {
+      setIsFocused(false);
+      onBlur?.(event);
+    },
+  };
+  return [isFocused, handlers];
+}
+
 interface BareInputProps extends TextInputProps {
   preset: TextPreset;
   ref?: Ref<TextInput>;
@@ -25,7 +43,7 @@ export function BareInput({
 }: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colors, language, scheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState({ onFocus, onBlur });
   // A line height on an input displaces the caret, so only the font applies.
   const { fontFamily, fontSize } = getTextStyle(preset, language, props.value ?? '');
   return (
@@ -36,14 +54,7 @@ export function BareInput({
       {...props}
       // Left on, Android selects all again at the next layout, and 2.5 is typed as 5.
       selectTextOnFocus={selectTextOnFocus && !isFocused}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...focusHandlers}
       style={[styles.bareInput, { fontFamily, fontSize }, style]}
     />
   );
@@ -76,7 +87,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useFocusState({ onFocus, onBlur });
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
@@ -98,14 +109,7 @@ export function TextField({
           aria-label={label}
           {...props}
           preset="bodyLarge"
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusHandlers}
           style={[styles.input, props.multiline && styles.multilineInput]}
         />
         {suffix ? <Text color="muted">{suffix}</Text> : null}
