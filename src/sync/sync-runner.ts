@@ -1,5 +1,4 @@
 import { getBusinessDate } from '@/domain/business-date';
-import { LIMITS } from '@/domain/limits';
 import { pruneDatabase } from '@/local-db/prune';
 import type { PullResponse } from '@/services/api/sync-api';
 
@@ -10,8 +9,8 @@ import { EpochChangedError, recoverFromRestore } from './recovery';
 import { refreshCalendarTable, refreshLogo } from './resources';
 import type { SyncContext } from './sync-context';
 
-/** Small enough that storing one page does not hold the JS thread for long. */
-const PULL_PAGE_SIZE = 500;
+/** Small enough that storing one reply does not hold the JS thread for long. */
+const MAXIMUM_BATCH_SIZE = 250;
 
 export interface SyncResult {
   /** The phone's clock minus the server's. */
@@ -25,8 +24,8 @@ export class SyncRunner {
   private lastPruneDate: string | null = null;
 
   constructor(private readonly context: SyncContext) {
-    this.pushBatchSize = new AdaptiveBatchSize(LIMITS.pushBatchSize, context.clock);
-    this.pullPageSize = new AdaptiveBatchSize(PULL_PAGE_SIZE, context.clock);
+    this.pushBatchSize = new AdaptiveBatchSize(MAXIMUM_BATCH_SIZE, context.clock);
+    this.pullPageSize = new AdaptiveBatchSize(MAXIMUM_BATCH_SIZE, context.clock);
   }
 
   /** Rejects with `ApiError` or `StorageWriteError`; whatever was not confirmed stays pending. */
