@@ -61,7 +61,10 @@ def read_changes(
         return []
     changes = read_record_changes(session, office, staff, since, first_date, limit)
     until = changes[-1].revision if len(changes) == limit else office.revision_counter
-    changes += read_entity_changes(session, office, staff.role, range(since + 1, until + 1), limit)
+    revisions = range(since + 1, until + 1)
+    # A revision belongs to one row, so records that fill the range leave none for entities.
+    if len(changes) < len(revisions):
+        changes += read_entity_changes(session, office, staff.role, revisions, limit)
     return sorted(changes)[:limit]
 
 
