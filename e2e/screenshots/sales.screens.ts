@@ -1,5 +1,7 @@
 import type { Route } from '@playwright/test';
 
+import { CONTROL_LABELS } from '@/design-system/tokens/control-labels';
+
 import { createOffice, defineScenario, EXAMPLE_LOGINS } from '../support';
 import {
   chooseChhapan,
@@ -97,7 +99,7 @@ defineScenario(
 defineScenario(
   'receipt',
   async () => ({ email: (await createCounterOffice()).admin.email }),
-  async ({ phone, t, capture }) => {
+  async ({ phone, t, capture, language }) => {
     await sellProduct(phone);
     await phone.getText(t('receipt.print.states.printed')).waitFor();
     await capture('receipt');
@@ -106,7 +108,7 @@ defineScenario(
     await phone.getButton(t('receipt.reprint')).click();
     await phone.getButton(t('common.actions.retry')).waitFor();
     await capture('receipt-print-failed');
-    await phone.getButton(t('common.actions.close')).click();
+    await phone.getButton(CONTROL_LABELS[language].close).click();
 
     await phone.getButton(t('receipt.moreActions')).click();
     await capture('receipt-menu');

@@ -3,7 +3,7 @@ export { expect } from '@playwright/test';
 export { EXAMPLE_LOGINS } from '@dev/sign-in/test-logins';
 
 export { ApiUser } from './api-user';
-export { type OpenPhone, SMALL_PHONE_VIEWPORT, test } from './fixtures';
+export { type OpenPhone, test } from './fixtures';
 export { createOffice, createUniqueEmail, createUniqueOfficeCode, type TestOffice } from './office';
 export type { Phone } from './phone';
 export { addTicket, getBillOverrides, scanCode } from './scanning';

@@ -1,6 +1,6 @@
 export { useTranslation } from 'react-i18next';
 
 export type { DateStyle, FormatterOptions } from './date-formatter';
-export { createFormatter, type Formatter } from './formatter';
+export type { Formatter } from './formatter';
 export { I18nProvider, useFormatter } from './I18nProvider';
 export { getTranslator, type TranslationKey, type Translator } from './translator';

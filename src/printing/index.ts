@@ -11,6 +11,6 @@ export {
   type PaperLocale,
   type PaperSettings,
 } from './documents/paper-locale';
-export { createOptionalRow, createRow, type PaperBlock, type PaperDocument } from './paper-document';
+export { createRow, type PaperBlock, type PaperDocument } from './paper-document';
 export type { PrintFault, PrintJobStatus, PrintOutcome } from './print-outcome';
 export { PrintQueue, type PrintQueueOptions } from './print-queue';

@@ -16,7 +16,7 @@ import type { Phone } from './phone';
 
 const CASH_PAYMENT = { payment: 'cash', paymentReference: null } as const;
 
-export function getRepository<Type extends EntityType>(
+function getRepository<Type extends EntityType>(
   { offices, products, ticketTypes, customers, chhapans }: LocalDatabase,
   entityType: Type,
 ): EntityRepository<Type> {

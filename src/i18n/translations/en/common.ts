@@ -1,12 +1,8 @@
 export const common = {
   appName: 'Salpat',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
-    clear: 'Clear',
-    close: 'Close',
-    continue: 'Continue',
     discard: 'Discard',
     done: 'Done',
     edit: 'Edit',
@@ -15,11 +11,8 @@ export const common = {
     remove: 'Remove',
     retry: 'Retry',
     save: 'Save',
-    search: 'Search',
-    share: 'Share',
   },
   labels: {
-    all: 'All',
     optional: 'Optional',
     total: 'Total',
   },
@@ -77,7 +70,6 @@ export const common = {
     message: 'It has not been saved yet.',
   },
   states: {
-    loading: 'Loading',
     error: { title: 'Something went wrong', message: 'Your records are safe. Try again.' },
     offline: { title: 'No internet', message: 'This needs a connection. Connect and try again.' },
     noResults: { title: 'Nothing found', message: 'Check the spelling or try a shorter search.' },

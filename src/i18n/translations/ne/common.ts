@@ -4,12 +4,8 @@ import type { Translation } from '../translation';
 export const common: Translation<typeof english> = {
   appName: 'सालपात',
   actions: {
-    add: 'थप्नुहोस्',
     back: 'पछाडि',
     cancel: 'पर्दैन',
-    clear: 'खाली गर्नुहोस्',
-    close: 'बन्द गर्नुहोस्',
-    continue: 'अगाडि बढ्नुहोस्',
     discard: 'छोड्नुहोस्',
     done: 'भयो',
     edit: 'सच्याउनुहोस्',
@@ -18,11 +14,8 @@ export const common: Translation<typeof english> = {
     remove: 'हटाउनुहोस्',
     retry: 'फेरि प्रयास',
     save: 'सेभ गर्नुहोस्',
-    search: 'खोज्नुहोस्',
-    share: 'सेयर गर्नुहोस्',
   },
   labels: {
-    all: 'सबै',
     optional: 'ऐच्छिक',
     total: 'जम्मा',
   },
@@ -93,7 +86,6 @@ export const common: Translation<typeof english> = {
     message: 'यो अझै सेभ भएको छैन।',
   },
   states: {
-    loading: 'खुल्दैछ',
     error: { title: 'केही गडबड भयो', message: 'तपाईंका रेकर्ड सुरक्षित छन्। फेरि प्रयास गर्नुहोस्।' },
     offline: { title: 'इन्टरनेट छैन', message: 'यसका लागि इन्टरनेट चाहिन्छ। जोडेर फेरि प्रयास गर्नुहोस्।' },
     noResults: { title: 'केही भेटिएन', message: 'हिज्जे जाँच्नुहोस् वा छोटो शब्दले खोज्नुहोस्।' },
