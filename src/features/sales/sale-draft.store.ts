@@ -36,7 +36,7 @@ interface SaleDraftState extends SaleDraft {
 
 export type SaleDraftStore = StoreApi<SaleDraftState>;
 
-const EMPTY_DRAFT: SaleDraft = {
+export const EMPTY_DRAFT: SaleDraft = {
   lines: [],
   activeIndex: null,
   customerId: null,
