@@ -9,7 +9,8 @@ import type { ImportResult } from '@/services/api/member-import-api';
 
 import { ImportGuide } from './ImportGuide';
 import { PreviewList } from './PreviewList';
-import { type ImportStep, useMemberImport, useTemplateSharing } from './use-member-import';
+import { type ImportStep, useMemberImport } from './use-member-import';
+import { useTemplateSharing } from './use-template-sharing';
 
 function ImportSummary({ addedCount, existingCount, faultyCount }: ImportResult): ReactElement {
   const { t } = useTranslation();

@@ -5,17 +5,16 @@ import { playHaptic } from '@/design-system';
 import { LIMITS } from '@/domain/limits';
 import { type Formatter, type Translator, useFormatter, useTranslation } from '@/i18n';
 import {
-  fetchMemberTemplate,
   getFileProblem,
   type ImportPreview,
   type ImportResult,
   importMembers,
   previewMemberImport,
 } from '@/services/api/member-import-api';
+import { XLSX_MIME_TYPE } from '@/services/mime-types';
 import type { PickedFile } from '@/services/services';
 import { useOffice } from '@/store/office-context';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 /** Android apps label CSV files inconsistently, and the server judges a file by its content. */
 const PICKABLE_MIME_TYPES = [
   XLSX_MIME_TYPE,
@@ -122,20 +121,4 @@ export function useMemberImport(): { step: ImportStep; pickFile: () => void } {
     step: getStep(),
     pickFile: () => void pickFile().catch((error: unknown) => showErrorToast(t, error)),
   };
-}
-
-export function useTemplateSharing(): { isSharing: boolean; shareTemplate: () => void } {
-  const { t } = useTranslation();
-  const { language } = useFormatter();
-  const { api, services } = useOffice();
-  const { isPending, mutate } = useMutation({
-    mutationFn: async () =>
-      services.files.shareFile({
-        name: 'member-register.xlsx',
-        mimeType: XLSX_MIME_TYPE,
-        bytes: await fetchMemberTemplate(api, language),
-      }),
-    onError: (error) => showErrorToast(t, error),
-  });
-  return { isSharing: isPending, shareTemplate: () => mutate() };
 }

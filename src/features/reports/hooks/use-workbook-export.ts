@@ -4,9 +4,8 @@ import { useEffect, useRef } from 'react';
 import type { DateRange } from '@/domain/business-date';
 import { useFormatter } from '@/i18n';
 import { fetchWorkbook } from '@/services/api/reports-api';
+import { XLSX_MIME_TYPE } from '@/services/mime-types';
 import { useOffice } from '@/store/office-context';
-
-const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** Fetches the workbook of a range and opens the share sheet. Unmounting cancels it. */
 export function useWorkbookExport(): UseMutationResult<void, Error, DateRange> {
@@ -21,7 +20,7 @@ export function useWorkbookExport(): UseMutationResult<void, Error, DateRange> {
       abortController.current = new AbortController();
       const bytes = await fetchWorkbook(api, range, language, abortController.current.signal);
       const name = `${session.officeCode}_${range.startDate}_${range.endDate}.xlsx`;
-      await services.files.shareFile({ name, mimeType: WORKBOOK_MIME_TYPE, bytes });
+      await services.files.shareFile({ name, mimeType: XLSX_MIME_TYPE, bytes });
     },
   });
 }
