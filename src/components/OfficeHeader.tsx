@@ -13,7 +13,7 @@ function OfficeTitle(): ReactElement {
   const today = useToday();
   return (
     <>
-      <Text role="heading" preset="label" color="onHeader" numberOfLines={1}>
+      <Text role="heading" preset="bodyStrong" color="onHeader" numberOfLines={1}>
         {office?.name}
       </Text>
       <Text preset="caption" color="onHeaderMuted" numberOfLines={1}>

@@ -117,7 +117,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.xs,
   },
   fillingChip: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  halfChip: { flexBasis: '40%' },
+  halfChip: { flexBasis: '40%', gap: spacing.xs, paddingHorizontal: 2 },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', gap: spacing.sm },
   wrappingGroup: { flexWrap: 'wrap' },

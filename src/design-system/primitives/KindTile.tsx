@@ -63,7 +63,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   tile: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm, borderRadius: radii.card },
   column: { paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.xs },
-  dense: { paddingTop: spacing.sm, paddingBottom: spacing.xs, borderRadius: radii.control },
+  dense: { paddingHorizontal: 2, paddingBottom: spacing.xs, borderRadius: radii.control },
   columnTexts: { alignSelf: 'stretch', gap: 2 },
   rowTexts: { flex: 1 },
 }));

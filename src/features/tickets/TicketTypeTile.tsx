@@ -12,19 +12,21 @@ export function TicketTypeTile({ ticketType }: { ticketType: TicketType }): Reac
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoneyCompact, formatName } = useFormatter();
+  const isShortScreen = useIsShortScreen();
   const price = formatMoneyCompact(calculateTicketTotal(ticketType, ONE_ADULT));
   return (
     <KindTile
       kind={ticketType.kind}
       title={formatName(ticketType)}
       caption={t(ticketType.flatFee ? 'tickets.startingPrice' : 'tickets.adultPrice', { price })}
-      layout={useIsShortScreen() ? 'row' : 'column'}
+      layout={isShortScreen ? 'row' : 'column'}
       onPress={() => router.navigate(`/issue-ticket/${ticketType.id}`)}
-      style={styles.tile}
+      style={isShortScreen ? styles.fullWidthTile : styles.halfWidthTile}
     />
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },
+  fullWidthTile: { width: '100%' },
+  halfWidthTile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },
 }));
