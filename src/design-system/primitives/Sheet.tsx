@@ -115,7 +115,9 @@ function OpenSheet({
       containerStyle={styles.sheet}
       testIDs={{ sheet: testID }}
     >
-      <View style={[styles.header, { backgroundColor: colors[headerColor] }]}>
+      <View
+        style={[styles.header, !header && styles.topEdge, { backgroundColor: colors[headerColor] }]}
+      >
         <View style={[styles.handle, { backgroundColor: colors[handleColor] }]} />
         {header}
         {!header && title ? (
@@ -145,7 +147,7 @@ function OpenSheet({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   sheet: {
     backgroundColor: colors.background,
     borderTopLeftRadius: radii.header,
@@ -156,6 +158,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,
   },
+  // In the dark theme the sheet and its backdrop are almost the same colour.
+  topEdge: { borderTopWidth: sizes.border, borderColor: colors.border },
   handle: {
     alignSelf: 'center',
     width: 40,
