@@ -13,9 +13,14 @@ from sqlmodel import Session
 from salpat.attention.chhapan_check import check_chhapans
 from salpat.attention.code_check import check_codes
 from salpat.attention.number_check import DeviceDay, check_numbers
-from salpat.attention.price_check import PRICED_ENTITY_TYPES, check_prices, get_flagged_bill_ids
+from salpat.attention.price_check import (
+    PRICED_ENTITY_TYPES,
+    check_prices,
+    get_flagged_bill_ids,
+    select_unlisted_bill_ids,
+)
 from salpat.bills.bill_number import parse_bill_number
-from salpat.bills.schemas import Bill, BillVoid, Sale, Ticket
+from salpat.bills.schemas import BillVoid, Sale, Ticket
 from salpat.edits.schemas import ChhapanEdit, EditBase
 from salpat.records.schemas import Record
 from salpat.scans.schemas import Scan
@@ -25,7 +30,7 @@ def check_new_records(
     session: Session, office_id: UUID, records: Collection[Record], chhapan_ids: set[UUID]
 ) -> None:
     """Call after storing `records` and the sold volumes of `chhapan_ids`, under the office lock."""
-    bills = [record for record in records if isinstance(record, Bill)]
+    bills = [record for record in records if isinstance(record, Sale | Ticket)]
     edits = [record for record in records if isinstance(record, EditBase)]
 
     edited_chhapan_ids = {edit.entity_id for edit in edits if isinstance(edit, ChhapanEdit)}
@@ -38,7 +43,7 @@ def check_new_records(
     device_days = {DeviceDay(number.device_short, number.number_date) for number in numbers}
     check_numbers(session, office_id, device_days)
 
-    bill_ids = {bill.id for bill in bills}
+    bill_ids = select_unlisted_bill_ids(session, office_id, bills)
     bill_ids |= {record.bill_id for record in records if isinstance(record, BillVoid)}
     if any(edit.entity_type in PRICED_ENTITY_TYPES for edit in edits):
         bill_ids |= get_flagged_bill_ids(session, office_id)

@@ -13,6 +13,7 @@ from salpat.attention.models import RESOLVED_SEVERITY, AttentionEntry, Attention
 from salpat.attention.schemas import MAX_LIST_LENGTH, ChargedPrice, PriceDetails, PriceField
 from salpat.bills.models import BillEntry, SaleLineEntry, TicketEntry
 from salpat.bills.queries import is_voided
+from salpat.bills.schemas import Sale, Ticket
 from salpat.edits.models import EditEntry
 from salpat.records.bulk import is_any_of, load_by_ids
 from salpat.records.models import EntityType
@@ -46,6 +47,18 @@ def check_prices(session: Session, office_id: UUID, bill_ids: Collection[UUID]) 
     bills = load_by_ids(session, BillEntry, office_id, unlisted_prices)
     findings = [create_finding(bill, unlisted_prices[bill.id]) for bill in bills]
     replace_findings(session, office_id, [AttentionKind.UNLISTED_PRICE], bill_ids, findings)
+
+
+def select_unlisted_bill_ids(
+    session: Session, office_id: UUID, new_bills: Collection[Sale | Ticket]
+) -> set[UUID]:
+    """Return the bills worth checking. Almost none is, so a push need not read its rows back."""
+    if not new_bills:
+        return set()
+    listed_prices = load_listed_prices(session, office_id)
+    return {
+        bill.id for bill in new_bills if not listed_prices.issuperset(get_bill_price_keys(bill))
+    }
 
 
 def get_flagged_bill_ids(session: Session, office_id: UUID) -> set[UUID]:
@@ -88,8 +101,8 @@ def load_charges(session: Session, office_id: UUID, bill_ids: Collection[UUID]) 
     )
     line_rows = session.connection().execute(lines.order_by(col(SaleLineEntry.line_index))).all()
     for bill_id, name_en, name_ne, product_id, is_member_price, unit_price in line_rows:
-        field = PriceField.MEMBER_PRICE if is_member_price else PriceField.UNIT_PRICE
-        yield Charge(bill_id, name_en, name_ne, PriceKey(product_id, field, unit_price))
+        key = get_line_price_key(product_id, is_member_price, unit_price)
+        yield Charge(bill_id, name_en, name_ne, key)
 
     tickets = select(TicketEntry).where(
         TicketEntry.office_id == office_id,
@@ -97,16 +110,33 @@ def load_charges(session: Session, office_id: UUID, bill_ids: Collection[UUID]) 
         ~is_voided(office_id, col(TicketEntry.bill_id)),
     )
     for ticket in session.exec(tickets):
-        for field, count, price in (
-            (PriceField.PRICE_ADULT, ticket.adults, ticket.price_adult),
-            (PriceField.PRICE_CHILD, ticket.children, ticket.price_child),
-            (PriceField.PRICE_SAARC, ticket.saarc, ticket.price_saarc),
-            (PriceField.PRICE_FOREIGNER, ticket.foreigners, ticket.price_foreigner),
-            (PriceField.FLAT_FEE, 1, ticket.flat_fee),
-        ):
-            if count > 0:
-                key = PriceKey(ticket.type_id, field, price or 0)
-                yield Charge(ticket.bill_id, ticket.name_en, ticket.name_ne, key)
+        for key in get_ticket_price_keys(ticket):
+            yield Charge(ticket.bill_id, ticket.name_en, ticket.name_ne, key)
+
+
+def get_line_price_key(product_id: UUID, is_member_price: bool, unit_price: int) -> PriceKey:
+    field = PriceField.MEMBER_PRICE if is_member_price else PriceField.UNIT_PRICE
+    return PriceKey(product_id, field, unit_price)
+
+
+def get_ticket_price_keys(ticket: Ticket | TicketEntry) -> list[PriceKey]:
+    bands = (
+        (PriceField.PRICE_ADULT, ticket.adults, ticket.price_adult),
+        (PriceField.PRICE_CHILD, ticket.children, ticket.price_child),
+        (PriceField.PRICE_SAARC, ticket.saarc, ticket.price_saarc),
+        (PriceField.PRICE_FOREIGNER, ticket.foreigners, ticket.price_foreigner),
+        (PriceField.FLAT_FEE, 1, ticket.flat_fee),
+    )
+    return [PriceKey(ticket.type_id, field, price or 0) for field, count, price in bands if count]
+
+
+def get_bill_price_keys(bill: Sale | Ticket) -> list[PriceKey]:
+    if isinstance(bill, Ticket):
+        return get_ticket_price_keys(bill)
+    return [
+        get_line_price_key(line.product_id, line.is_member_price, line.unit_price)
+        for line in bill.lines
+    ]
 
 
 def create_finding(bill: BillEntry, prices: list[ChargedPrice]) -> Finding:
