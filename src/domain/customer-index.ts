@@ -12,6 +12,8 @@ interface IndexEntry extends SearchKeys {
   customer: Customer;
   /** The name and the member number, which every term of a query must occur in. */
   text: string;
+  /** `text`, then the phone, so that one search rules most entries out. */
+  textAndPhone: string;
 }
 
 /** Sorted by name. */
@@ -46,7 +48,8 @@ function createSearchKeys({ name, phone, memberNo, ward }: IdentifyingFields): S
 
 function createEntry(customer: Customer): IndexEntry {
   const { name, phone, memberNo, ward } = createSearchKeys(customer);
-  return { customer, name, phone, memberNo, ward, text: `${name}\n${memberNo}` };
+  const text = `${name}\n${memberNo}`;
+  return { customer, name, phone, memberNo, ward, text, textAndPhone: `${text}\n${phone}` };
 }
 
 function compareEntries(first: IndexEntry, second: IndexEntry): number {
@@ -76,17 +79,19 @@ export function searchCustomers(index: CustomerIndex, queryText: string): Custom
   const phone = PHONE_QUERY_PATTERN.test(query) ? normalizePhone(query) : '';
   const [firstTerm = '', ...otherTerms] = query.split(' ').map(normalizeNumber);
   const hasOtherTerms = (text: string): boolean => otherTerms.every((term) => text.includes(term));
+  const isPhoneTheTerm = phone !== '' && phone === firstTerm && otherTerms.length === 0;
 
   const exactMatches: Customer[] = [];
   const prefixMatches: Customer[] = [];
   const textMatches: Customer[] = [];
   const phoneMatches: Customer[] = [];
   index.forEach((entry) => {
-    const termOffset = entry.text.indexOf(firstTerm);
-    if (termOffset >= 0 && (otherTerms.length === 0 || hasOtherTerms(entry.text))) {
+    const termOffset = entry.textAndPhone.indexOf(firstTerm);
+    const isTermInText = termOffset >= 0 && termOffset < entry.text.length;
+    if (isTermInText && (otherTerms.length === 0 || hasOtherTerms(entry.text))) {
       if (entry.memberNo === memberNo) exactMatches.push(entry.customer);
       else (termOffset === 0 ? prefixMatches : textMatches).push(entry.customer);
-    } else if (phone !== '' && entry.phone.includes(phone)) {
+    } else if (isPhoneTheTerm ? termOffset >= 0 : phone !== '' && entry.phone.includes(phone)) {
       phoneMatches.push(entry.customer);
     }
   });
